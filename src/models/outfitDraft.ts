@@ -68,6 +68,15 @@ export function validateDraft(draft: OutfitDraft): DraftErrors {
   }
 }
 
+const FIELD_LABELS = { title: 'Title', occasion: 'Occasion', plannedDate: 'Date', notes: 'Notes' };
+
+/** The hint shown when invalid fields revert. It is empty if there are no `errors`. */
+export function describeRevertedFields(errors: DraftErrors): string {
+  return OUTFIT_FIELD_NAMES.filter((name) => errors[name])
+    .map((name) => `${FIELD_LABELS[name]} changed back. ${errors[name]}.`)
+    .join(' ');
+}
+
 export function createEmptyDraft(plannedDate: CalendarDate): OutfitDraft {
   return createDraft({ title: '', occasion: 'Casual', plannedDate, notes: null });
 }

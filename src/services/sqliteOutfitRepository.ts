@@ -12,7 +12,7 @@ import type { SqlDatabase, SqlValue } from './SqlDatabase';
 
 export const DATABASE_NAME = 'goldpin.db';
 
-const COLUMN_NAMES = [
+export const OUTFIT_COLUMN_NAMES = [
   'id',
   ...OUTFIT_FIELD_NAMES,
   'status',
@@ -21,7 +21,7 @@ const COLUMN_NAMES = [
   'updatedAt',
   'deletedAt',
 ] as const;
-const COLUMNS = COLUMN_NAMES.join(', ');
+const COLUMNS = OUTFIT_COLUMN_NAMES.join(', ');
 const FROM_PLANNED = `FROM outfits WHERE deletedAt IS NULL AND status = 'planned'`;
 const FROM_WORN = `FROM outfits WHERE deletedAt IS NULL AND status = 'worn'`;
 // rowid breaks ties between equal timestamps, and every index ends with it.
@@ -116,8 +116,8 @@ export async function openSqliteRepository(database: SqlDatabase): Promise<Outfi
 
     insertOutfit: (outfit) =>
       runStatement(
-        `INSERT INTO outfits (${COLUMNS}) VALUES (${COLUMN_NAMES.map(() => '?').join(', ')})`,
-        COLUMN_NAMES.map((name) => outfit[name]),
+        `INSERT INTO outfits (${COLUMNS}) VALUES (${OUTFIT_COLUMN_NAMES.map(() => '?').join(', ')})`,
+        OUTFIT_COLUMN_NAMES.map((name) => outfit[name]),
       ),
 
     updateOutfit(id, changes, updatedAt) {

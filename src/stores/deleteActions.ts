@@ -36,7 +36,8 @@ export function createDeleteActions(context: ActionContext): DeleteActions {
   function showUndo(deletedIds: string[]): void {
     for (const id of deletedIds) pendingIds.add(id);
     showSnackbar('deletion', {
-      text: pendingIds.size === 1 ? 'Look deleted' : `${formatCount(pendingIds.size, 'look')} deleted`,
+      text:
+        pendingIds.size === 1 ? 'Look deleted' : `${formatCount(pendingIds.size, 'look')} deleted`,
       icon: 'deleted',
       action: { label: 'Undo', onPress: () => void restorePendingOutfits() },
       onExpire: purgePendingOutfits,

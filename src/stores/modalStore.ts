@@ -26,6 +26,8 @@ export type DialogRequest =
 
 export interface ModalState {
   sheet: SheetRequest | null;
+  /** Changes between consecutive sheets, so that one never inherits the state of another. */
+  sheetKey: number;
   /** True while `sheet` slides out. */
   isSheetClosing: boolean;
   dialog: DialogRequest | null;
@@ -46,6 +48,7 @@ export function createModalStore(): StoreApi<ModalState> {
 
   return createStore<ModalState>((set, get) => ({
     sheet: null,
+    sheetKey: 0,
     isSheetClosing: false,
     dialog: null,
 
@@ -58,7 +61,7 @@ export function createModalStore(): StoreApi<ModalState> {
       if (get().sheet !== sheet || get().isSheetClosing) return;
       set({ isSheetClosing: true });
       setTimeout(() => {
-        set({ sheet: nextSheet, isSheetClosing: false });
+        set({ sheet: nextSheet, sheetKey: get().sheetKey + 1, isSheetClosing: false });
         nextSheet = null;
       }, SHEET_DURATION_MS);
     },

@@ -1,0 +1,70 @@
+import { expect } from '@playwright/test';
+
+/** A Thursday morning. */
+export const START_TIME = new Date('2027-01-14T08:00:00Z');
+
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: typeof name === 'string' });
+}
+
+export function getField(page, name) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+export function getPreviewUrl(query = '') {
+  return `/preview?mode=production&${query}`;
+}
+
+export async function openPreview(page, query = '') {
+  await page.clock.setSystemTime(START_TIME);
+  await page.goto(getPreviewUrl(query));
+  await expect(page.getByRole('heading').first()).toBeVisible();
+}
+
+export async function openTab(page, name) {
+  await page.getByRole('tab', { name }).tap();
+}
+
+export async function addOutfit(page, title, occasion = 'Casual') {
+  await getButton(page, 'Add outfit').tap();
+  await getField(page, 'Title').fill(title);
+  await getButton(page, occasion).tap();
+  await getButton(page, 'Save').tap();
+  await expect(getField(page, 'Title')).toBeHidden();
+}
+
+/** Puts a finger on the center of `locator`, and returns functions that move and lift it. */
+export async function startTouch(page, locator) {
+  await locator.tap({ trial: true });
+  const { x, y, width, height } = await locator.boundingBox();
+  const start = { x: x + width / 2, y: y + height / 2 };
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await sendTouch('touchStart', [start]);
+  return {
+    moveTouch: (offsetX, offsetY) =>
+      sendTouch('touchMove', [{ x: start.x + offsetX, y: start.y + offsetY }]),
+    endTouch: () => sendTouch('touchEnd', []),
+  };
+}
+
+export async function dragElement(page, locator, distanceX, distanceY) {
+  const stepCount = 10;
+  const { moveTouch, endTouch } = await startTouch(page, locator);
+  for (let step = 1; step <= stepCount; step += 1) {
+    await moveTouch((distanceX * step) / stepCount, (distanceY * step) / stepCount);
+  }
+  await endTouch();
+}
+
+export function swipeLeft(page, locator) {
+  return dragElement(page, locator, -150, 0);
+}
+
+/** Holds a finger on `locator` until `resultLocator` appears. */
+export async function longPressElement(page, locator, resultLocator) {
+  const { endTouch } = await startTouch(page, locator);
+  await resultLocator.waitFor({ state: 'attached' });
+  await endTouch();
+}

@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Dialog } from 'react-native-paper';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { FADE_DURATION_MS } from '@/constants/durations';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { useEasedValue } from '@/hooks/presentation/useEasedValue';
+
+import { ButtonRow } from './Button';
+import { ModalScrollView } from './ModalScrollView';
+import type { ScrollAnchor } from './ModalScrollView';
+import { ModalTitle } from './ModalTitle';
+
+interface AppDialogProps {
+  title: string;
+  /** Called by the scrim, Back and the escape gesture. */
+  onDismiss: () => void;
+  buttons: ReactNode;
+  scrollAnchor?: ScrollAnchor;
+  children: ReactNode;
+}
+
+export function AppDialog(props: AppDialogProps): ReactElement {
+  const { title, onDismiss, buttons, scrollAnchor, children } = props;
+  const opacity = useEasedValue(0, 1, FADE_DURATION_MS);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {/* Dialog is positioned absolutely, so it needs a parent inside the keyboard padding. */}
+        <View style={styles.fill}>
+          <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
+            <ModalScrollView
+              anchor={scrollAnchor}
+              style={styles.scrollView}
+              contentContainerStyle={styles.content}
+            >
+              <ModalTitle>{title}</ModalTitle>
+              {children}
+            </ModalScrollView>
+            <View style={styles.buttons}>
+              <ButtonRow>{buttons}</ButtonRow>
+            </View>
+          </Dialog>
+        </View>
+      </KeyboardAvoidingView>
+    </Animated.View>
+  );
+}
+
+export const DIALOG_PADDING = 20;
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  dialog: {
+    flexShrink: 1,
+    marginHorizontal: SPACING.lg,
+    marginVertical: SPACING.sm,
+    borderRadius: RADIUS.sheet,
+  },
+  // Dialog adds a top margin to its first child.
+  scrollView: { marginTop: DIALOG_PADDING },
+  content: { gap: SPACING.sm, paddingHorizontal: DIALOG_PADDING },
+  buttons: { padding: DIALOG_PADDING },
+});

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { StyleProp, TextStyle, ViewStyle } from 'react-native';
+import { Chip } from 'react-native-paper';
+
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
+import { MAX_FONT_SCALE, TEXT_STYLES } from '@/constants/typography';
+import { useTheme } from '@/hooks/presentation/useTheme';
+
+import type { IconName } from './Icon';
+
+interface ChoiceChipProps {
+  label: string;
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
+  icon?: IconName;
+  isSelected?: boolean;
+  style?: StyleProp<ViewStyle>;
+  textStyle?: StyleProp<TextStyle>;
+  onPress: () => void;
+}
+
+export function ChoiceChip(props: ChoiceChipProps): ReactElement {
+  const { label, accessibilityLabel = label, icon, isSelected = false, onPress } = props;
+  const { colors } = useTheme();
+  return (
+    <Chip
+      mode="outlined"
+      icon={icon}
+      selected={isSelected}
+      showSelectedCheck={false}
+      accessibilityLabel={accessibilityLabel}
+      maxFontSizeMultiplier={MAX_FONT_SCALE.default}
+      onPress={onPress}
+      style={[
+        styles.chip,
+        isSelected
+          ? { backgroundColor: colors.tint, borderColor: colors.primary }
+          : { backgroundColor: colors.surface, borderColor: colors.chipOutline },
+        props.style,
+      ]}
+      textStyle={[
+        isSelected ? TEXT_STYLES.labelStrong : TEXT_STYLES.label,
+        styles.text,
+        icon && styles.textAfterIcon,
+        { color: isSelected ? colors.onTint : colors.text },
+        props.textStyle,
+      ]}
+    >
+      {label}
+    </Chip>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { borderRadius: RADIUS.pill },
+  text: {
+    flexGrow: 1,
+    flexShrink: 1,
+    textAlign: 'center',
+    marginVertical: (MIN_TOUCH_SIZE - TEXT_STYLES.label.lineHeight) / 2,
+    marginLeft: SPACING.md,
+    marginRight: SPACING.md,
+  },
+  textAfterIcon: { marginLeft: SPACING.xs + 2 },
+});

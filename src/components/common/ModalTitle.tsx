@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useInitialFocus } from '@/hooks/presentation/useInitialFocus';
+
+import { AppText } from './AppText';
+
+interface ModalTitleProps {
+  children: string;
+  numberOfLines?: number;
+}
+
+/** The heading of a sheet or dialog. It takes screen-reader focus when the modal opens. */
+export function ModalTitle({ children, numberOfLines }: ModalTitleProps): ReactElement {
+  const viewRef = useInitialFocus();
+  return (
+    <View ref={viewRef} accessible role="heading" style={styles.container}>
+      <AppText variant="sheetTitle" numberOfLines={numberOfLines}>
+        {children}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flexShrink: 1 } });

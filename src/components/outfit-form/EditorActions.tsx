@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, ButtonRow } from '@/components/common/Button';
+import { SPACING } from '@/constants/layout';
+import type { CalendarDate } from '@/models/calendarDate';
+import { formatShortDate } from '@/models/labels';
+
+import type { OutfitFormController } from './OutfitForm';
+
+export interface OutfitEditorController {
+  form: OutfitFormController;
+  /** The draft's title, or the saved one while the draft's is invalid. */
+  title: string;
+  isPinning: boolean;
+  isClosing: boolean;
+  /** `wornDate` defaults to today. */
+  markWorn(wornDate?: CalendarDate): void;
+  deleteOutfit(): void;
+  requestClose(): Promise<boolean>;
+}
+
+export const AUTOSAVE_CAPTION = 'Changes save as you go';
+
+export function EditorActions({ editor }: { editor: OutfitEditorController }): ReactElement {
+  const { draft, today } = editor.form;
+  return (
+    <View style={styles.actions}>
+      <ButtonRow>
+        <Button
+          label="Delete"
+          preset="destructive"
+          icon="trash-outline"
+          flexGrow={1}
+          onPress={editor.deleteOutfit}
+        />
+        <Button
+          label="Mark worn"
+          preset="wine"
+          icon="gold-pin"
+          flexGrow={2}
+          onPress={() => editor.markWorn()}
+        />
+      </ButtonRow>
+      {draft.plannedDate < today ? (
+        <Button
+          label={`I wore it on ${formatShortDate(draft.plannedDate, today)}`}
+          preset="quiet"
+          icon="time-outline"
+          onPress={() => editor.markWorn(draft.plannedDate)}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { gap: SPACING.sm } });

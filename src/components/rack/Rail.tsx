@@ -1,0 +1,118 @@
+import { memo, useEffect } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
+
+import { ArtworkCanvas } from '@/components/artwork/ArtworkCanvas';
+import { POLE_CENTER_Y, RAIL_HEIGHT, RailBackdrop } from '@/components/artwork/RailBackdrop';
+import { AppText } from '@/components/common/AppText';
+import { FADE_DURATION_MS } from '@/constants/durations';
+import { SPACING } from '@/constants/layout';
+import { useReduceMotion } from '@/hooks/presentation/useReduceMotion';
+import { useTheme } from '@/hooks/presentation/useTheme';
+import type { CalendarDate } from '@/models/calendarDate';
+import type { Outfit } from '@/models/outfit';
+
+import { RailHanger } from './RailHanger';
+import { computeRailLayout } from './railLayout';
+import { useRailEntries } from './useRailEntries';
+
+const Backdrop = memo(function Backdrop({ width }: { width: number }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <ArtworkCanvas bounds={{ x: 0, y: 0, width, height: RAIL_HEIGHT }}>
+      <RailBackdrop width={width} colors={colors} />
+    </ArtworkCanvas>
+  );
+});
+
+function EmptyRailMessage(): ReactElement {
+  return (
+    <View style={styles.emptyMessage}>
+      <AppText variant="sheetTitle" role="heading" style={styles.emptyText}>
+        Nothing hanging yet
+      </AppText>
+      <AppText variant="body" color="textSecondary" style={styles.emptyText}>
+        Pick tonight, and the morning is easy.
+      </AppText>
+    </View>
+  );
+}
+
+interface RailProps {
+  outfits: Outfit[];
+  today: CalendarDate;
+  width: number;
+  isVisible: boolean;
+  pinningOutfitIds: string[];
+  /** The rail scrolls to this outfit when the value changes. */
+  revealedOutfitId: string | null;
+  onOpen: (outfit: Outfit) => void;
+  onMarkWorn: (outfit: Outfit) => void;
+}
+
+export function Rail(props: RailProps): ReactElement {
+  const { outfits, today, width, isVisible, pinningOutfitIds, revealedOutfitId } = props;
+  const { colors } = useTheme();
+  const isMotionReduced = useReduceMotion();
+  const entries = useRailEntries(outfits);
+  const { contentWidth, hookPositions } = computeRailLayout(width, outfits.length);
+  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollOffset = useScrollOffset(scrollViewRef);
+
+  const scrollToRevealedOutfit = useLatestCallback(() => {
+    const hookX = hookPositions[outfits.findIndex(({ id }) => id === revealedOutfitId)];
+    if (hookX === undefined) return;
+    const x = Math.min(Math.max(0, hookX - width / 2), contentWidth - width);
+    scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });
+  });
+  useEffect(() => {
+    // The delay lets the native scroll view take its new content width.
+    const timer = setTimeout(scrollToRevealedOutfit, FADE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [revealedOutfitId, scrollToRevealedOutfit]);
+
+  return (
+    <Animated.ScrollView
+      ref={scrollViewRef}
+      horizontal
+      bounces={false}
+      overScrollMode="never"
+      showsHorizontalScrollIndicator={false}
+      style={[styles.scrollView, { backgroundColor: colors.wall }]}
+    >
+      <View style={[styles.content, { width: contentWidth }]}>
+        <Backdrop width={contentWidth} />
+        {entries.map((entry, index) => (
+          <RailHanger
+            key={entry.outfit.id}
+            {...entry}
+            index={index}
+            hookX={hookPositions[index]}
+            today={today}
+            isPinning={pinningOutfitIds.includes(entry.outfit.id)}
+            isRailVisible={isVisible}
+            scrollOffset={scrollOffset}
+            onOpen={props.onOpen}
+            onMarkWorn={props.onMarkWorn}
+          />
+        ))}
+        {entries.length === 0 ? <EmptyRailMessage /> : null}
+      </View>
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, flexShrink: 0 },
+  content: { height: RAIL_HEIGHT, overflow: 'hidden' },
+  emptyMessage: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xl,
+    paddingTop: POLE_CENTER_Y / 2,
+  },
+  emptyText: { textAlign: 'center' },
+});

@@ -1,0 +1,3 @@
+import appJson from '../../app.json';
+
+export const { name: APP_NAME, version: APP_VERSION } = appJson.expo;

@@ -1,0 +1,88 @@
+import { useEffect, useMemo, useRef } from 'react';
+import type { RefObject } from 'react';
+import { useWindowDimensions } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+
+import type { OutfitListRef } from '@/components/outfit-list/OutfitList';
+import { ROW_HEIGHT, SECTION_HEADER_HEIGHT } from '@/components/outfit-list/rowStyles';
+import { FADE_DURATION_MS, ROW_EXPAND_DURATION_MS } from '@/constants/durations';
+import type { CalendarDate } from '@/models/calendarDate';
+import { findSectionIndex } from '@/models/listItems';
+import type { ListItem } from '@/models/listItems';
+import type { Outfit } from '@/models/outfit';
+
+import { useReduceMotion } from './presentation/useReduceMotion';
+import { useToday } from './useStores';
+
+/** What the list shows. Each new object scrolls the list to its start position. */
+export interface PlannedListView {
+  query: string;
+  /** The section to start at. It defaults to today, if overdue rows would hide it. */
+  date?: CalendarDate;
+}
+
+interface PlannedListScrollOptions {
+  items: ListItem<Outfit>[];
+  overdueCount: number;
+  view: PlannedListView;
+  viewportHeight: number;
+  editingOutfitId: string | undefined;
+  isPinning: boolean;
+}
+
+interface PlannedListScroll {
+  listRef: RefObject<OutfitListRef<Outfit> | null>;
+  startIndex: number;
+  scrollToTop: () => void;
+}
+
+export function usePlannedListScroll(options: PlannedListScrollOptions): PlannedListScroll {
+  const { items, overdueCount, view, viewportHeight, editingOutfitId, isPinning } = options;
+  const today = useToday();
+  const isAnimated = !useReduceMotion();
+  const { fontScale } = useWindowDimensions();
+  const listRef = useRef<OutfitListRef<Outfit>>(null);
+
+  const startIndex = useMemo(() => {
+    if (view.query.trim() !== '') return 0;
+    const sectionIndex = Math.max(0, findSectionIndex(items, view.date ?? today));
+    const headerCount = sectionIndex - overdueCount;
+    // The estimated bottom edge of today's first row.
+    const rowBottom = (headerCount + 1) * SECTION_HEADER_HEIGHT + (overdueCount + 1) * ROW_HEIGHT;
+    return view.date || rowBottom * fontScale > viewportHeight ? sectionIndex : 0;
+  }, [items, overdueCount, view, today, fontScale, viewportHeight]);
+
+  const editorIndex = useMemo(
+    () => (editingOutfitId ? items.findIndex(({ id }) => id === editingOutfitId) : -1),
+    [items, editingOutfitId],
+  );
+
+  const scrollToStart = useLatestCallback(() => {
+    if (editorIndex !== -1) return;
+    if (startIndex === 0) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    else void listRef.current?.scrollToIndex({ index: startIndex, animated: false });
+  });
+  useEffect(scrollToStart, [view, scrollToStart]);
+
+  const scrollToEditor = useLatestCallback((animated: boolean) => {
+    const viewOffset = -SECTION_HEADER_HEIGHT;
+    void listRef.current?.scrollToIndex({ index: editorIndex, viewOffset, animated });
+  });
+  const previousOutfitIdRef = useRef(editingOutfitId);
+  useEffect(() => {
+    const wasAlreadyOpen = previousOutfitIdRef.current === editingOutfitId;
+    previousOutfitIdRef.current = editingOutfitId;
+    if (editorIndex === -1) return;
+    // An open editor that moved, or whose tag is being pinned, comes into view at once.
+    if (wasAlreadyOpen) scrollToEditor(isPinning && isAnimated);
+    // The list can scroll far enough only after the row has expanded and been measured.
+    const timer = setTimeout(scrollToEditor, ROW_EXPAND_DURATION_MS + FADE_DURATION_MS, isAnimated);
+    return () => clearTimeout(timer);
+  }, [editingOutfitId, editorIndex, isPinning, isAnimated, scrollToEditor]);
+
+  return {
+    listRef,
+    startIndex,
+    scrollToTop: () => void listRef.current?.scrollToIndex({ index: 0, animated: isAnimated }),
+  };
+}

@@ -1,0 +1,5 @@
+/** What `SheetHost` gives every sheet. */
+export interface SheetState {
+  isClosing: boolean;
+  onClose: () => void;
+}
