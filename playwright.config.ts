@@ -35,7 +35,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     timezoneId: 'Europe/London',
-    launchOptions: { executablePath, args: ['--enable-unsafe-swiftshader', '--disable-quic'] },
+    launchOptions: { executablePath, args: ['--disable-quic'] },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e/tests' },

@@ -2,7 +2,7 @@ import { Group, LinearGradient, Path, Rect } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 
 import { CastShadow } from '@/components/artwork/CastShadow';
-import { HOOK_BACK, HOOK_FRONT, PADDED_BAR, PaddedHanger } from '@/components/artwork/PaddedHanger';
+import { HOOK, PADDED_BAR, PaddedHanger } from '@/components/artwork/PaddedHanger';
 import { buildRoundedRectPath } from '@/components/artwork/paths';
 import { Placement } from '@/components/artwork/Placement';
 import { PIN_BACK_WIRE, PIN_CLASP, PIN_NEEDLE, SafetyPin } from '@/components/artwork/SafetyPin';
@@ -38,7 +38,7 @@ function Logo({ scale }: { scale: number }): ReactElement {
   return (
     <Placement x={CENTER} y={CENTER} scale={scale}>
       <Placement {...HANGER_POSITION}>
-        <PaddedHanger occasion="Work" />
+        <PaddedHanger occasion="Work" isOnPole={false} />
       </Placement>
       <Placement {...PIN_POSITION}>
         <CastShadow path={PIN_BACK_WIRE + PIN_NEEDLE} distance="near" strokeWidth={5} />
@@ -55,7 +55,7 @@ function LogoSilhouette(): ReactElement {
   return (
     <Placement x={CENTER} y={CENTER} scale={ADAPTIVE_SCALE}>
       <Placement {...HANGER_POSITION}>
-        <Stroke path={HOOK_BACK + HOOK_FRONT} color={color} width={5} />
+        <Stroke path={HOOK} color={color} width={5} />
         <Path path={PADDED_BAR} color={color} />
       </Placement>
       <Placement {...PIN_POSITION}>

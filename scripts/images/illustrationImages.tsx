@@ -29,7 +29,7 @@ function BareHanger(): ReactElement {
           gradientEnd={{ x: 0, y: 11 }}
         />
       ))}
-      <PaddedHanger occasion="Evening" poleBounds={poleBounds} />
+      <PaddedHanger occasion="Evening" isOnPole />
     </Placement>
   );
 }

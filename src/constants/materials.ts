@@ -31,8 +31,8 @@ export const BRASS = {
 
 export const SPARKLE = {
   core: '#FFFDF0',
-  edge: '#E9B63C',
-  glowGradient: ['#FFF0BCD9', '#FFD9764D', '#FFD97600'],
+  edge: '#DFA11F',
+  glowGradient: ['#FFD668D9', '#FFB82E47', '#FFB82E00'],
   glintGradient: ['#FFFFFF00', '#FFFFFF', '#FFFFFF00'],
 };
 

@@ -45,7 +45,7 @@ const DARK_COLORS: ThemeColors = {
   surface: '#241C1E',
   surfaceMuted: '#33292B',
   wall: '#35232A',
-  wallLight: '#54393C',
+  wallLight: '#503639',
   wallGroove: '#0B0507',
   text: '#F6EEEE',
   textSecondary: '#B5A7A9',

@@ -105,6 +105,11 @@ export function useOutfitEditor(options: OutfitEditorOptions): OutfitEditorResul
     setAutosaver(createAutosaver(outfit, actions.updateOutfit));
   });
 
+  // The pin stays on the tag until this outfit's editor has closed.
+  const [pinnedAutosaver, setPinnedAutosaver] = useState<Autosaver | null>(null);
+  const isInPinAnimation = pinningOutfitIds.some((id) => id === autosaver?.getSavedOutfit().id);
+  if (isInPinAnimation && pinnedAutosaver !== autosaver) setPinnedAutosaver(autosaver);
+
   if (!autosaver) return { editor: null, openOutfit };
   const { id: outfitId, title: savedTitle } = autosaver.getSavedOutfit();
 
@@ -128,7 +133,7 @@ export function useOutfitEditor(options: OutfitEditorOptions): OutfitEditorResul
       outfitId,
       form,
       title: form.errors.title ? savedTitle : sanitizeTitle(form.draft.title),
-      isPinning: pinningOutfitIds.includes(outfitId),
+      isPinning: pinnedAutosaver === autosaver,
       isClosing: closingAutosaver === autosaver,
       markWorn: (wornDate) => void runExclusively(() => markWorn(wornDate)),
       deleteOutfit: () => void runExclusively(deleteOutfit),

@@ -65,7 +65,9 @@ export function usePlannedListScroll(options: PlannedListScrollOptions): Planned
   useEffect(scrollToStart, [view, scrollToStart]);
 
   const scrollToEditor = useLatestCallback((animated: boolean) => {
-    const viewOffset = -SECTION_HEADER_HEIGHT;
+    // The date header stays in view only if the whole editor fits under it.
+    const spareHeight = viewportHeight - (listRef.current?.getLayout(editorIndex)?.height ?? 0);
+    const viewOffset = spareHeight < SECTION_HEADER_HEIGHT ? 0 : -SECTION_HEADER_HEIGHT;
     void listRef.current?.scrollToIndex({ index: editorIndex, viewOffset, animated });
   });
   const previousOutfitIdRef = useRef(editingOutfitId);

@@ -3,6 +3,9 @@ import type { CalendarDate } from './calendarDate';
 export const OCCASIONS = ['Casual', 'Work', 'Evening', 'Workout'] as const;
 export type Occasion = (typeof OCCASIONS)[number];
 
+/** The number of upcoming outfits that the rail shows. */
+export const RAIL_CAPACITY = 5;
+
 /** The columns that the outfit form edits. */
 export interface OutfitFields {
   title: string;

@@ -13,8 +13,8 @@ interface MigrationErrorScreenProps {
 export function MigrationErrorScreen(props: MigrationErrorScreenProps): ReactElement {
   const { isNewerSchema, attemptCount, onRetry } = props;
   const advice = isNewerSchema
-    ? 'They were saved by a newer version of Goldpin. Update the app, then try again.'
-    : 'Check that your phone has some free space, then try again.';
+    ? 'They were saved by a newer version of Goldpin. Update the app to open them.'
+    : 'Check that your phone has free space.';
   return (
     <Screen>
       <StatusMessage

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { CalendarDate, DateRange } from '@/models/calendarDate';
+import { RAIL_CAPACITY } from '@/models/outfit';
 import type { Outfit, WornOutfit } from '@/models/outfit';
 import type { Settings } from '@/models/settings';
 import { buildSuggestionIndex } from '@/models/suggestions';
@@ -10,8 +11,6 @@ import { buildWeekDays, getWeekRange } from '@/models/week';
 import type { WeekCounts, WeekDay } from '@/models/week';
 import type { Clock } from '@/services/clock';
 import type { OutfitRepository } from '@/services/OutfitRepository';
-
-const RAIL_CAPACITY = 5;
 
 export type TabName = 'Rack' | 'All' | 'Worn';
 

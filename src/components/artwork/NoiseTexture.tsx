@@ -24,7 +24,7 @@ export function NoiseTexture(props: NoiseTextureProps): ReactElement {
   const alphaRow = [gain, 0, 0, 0, -0.46 * gain];
   return (
     <Rect rect={bounds}>
-      <FractalNoise freqX={frequency[0]} freqY={frequency[1]} octaves={3} seed={seed} />
+      <FractalNoise freqX={frequency[0]} freqY={frequency[1]} octaves={2} seed={seed} />
       <ColorMatrix matrix={[...colorRows, ...alphaRow]} />
     </Rect>
   );

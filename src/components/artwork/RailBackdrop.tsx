@@ -1,14 +1,12 @@
 import { LinearGradient, Rect } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 
-import { BRASS, PALETTE } from '@/constants/materials';
+import { PALETTE } from '@/constants/materials';
 import type { ThemeColors } from '@/constants/theme';
 
-import { BrassSolid } from './Brass';
-import { CastShadow } from './CastShadow';
 import { NoiseTexture } from './NoiseTexture';
 import { OakPole, POLE_RADIUS } from './OakPole';
-import { buildRoundedRectPath, repeatSegment } from './paths';
+import { repeatSegment } from './paths';
 import { Placement } from './Placement';
 import { Stroke } from './Stroke';
 
@@ -17,7 +15,6 @@ export const POLE_CENTER_Y = 36;
 
 const BOARD_WIDTH = 32;
 const SHELF_HEIGHT = 8;
-const BRACKET_INSET = 22;
 
 interface RailBackdropProps {
   width: number;
@@ -26,7 +23,7 @@ interface RailBackdropProps {
 
 function PanelledWall({ width, colors }: RailBackdropProps): ReactElement {
   const bounds = { x: 0, y: 0, width, height: RAIL_HEIGHT };
-  const firstGrooveX = (width / 2 + BOARD_WIDTH / 2) % BOARD_WIDTH;
+  const firstGrooveX = BOARD_WIDTH / 4;
   const grooves = repeatSegment(firstGrooveX, width, BOARD_WIDTH, (x) => `M${x} 0v${RAIL_HEIGHT}`);
   return (
     <>
@@ -52,23 +49,7 @@ function PanelledWall({ width, colors }: RailBackdropProps): ReactElement {
   );
 }
 
-/** A ceiling plate, a stem and a collar around the pole. The origin is the center of the pole. */
-function Bracket(): ReactElement {
-  const stem = buildRoundedRectPath({ x: -2.6, y: -POLE_CENTER_Y, width: 5.2, height: 28 }, 0.5);
-  const plate = `M-10 ${-POLE_CENTER_Y}h20v2q-5 1-6.5 5h-7q-1.5-4-6.5-5Z`;
-  const collar = buildRoundedRectPath({ x: -6, y: -11.5, width: 12, height: 23 }, 3);
-  return (
-    <>
-      <CastShadow path={stem} distance="far" />
-      <BrassSolid path={stem} gradientStart={{ x: -2.6, y: 0 }} gradientEnd={{ x: 2.6, y: 0 }} />
-      <BrassSolid path={plate} gradientStart={{ x: -10, y: 0 }} gradientEnd={{ x: 10, y: 0 }} />
-      <BrassSolid path={collar} gradientStart={{ x: 0, y: -12 }} gradientEnd={{ x: 0, y: 12 }} />
-      <Stroke path="M-3.6-11v22M3.6-11v22" color={BRASS.dark} width={0.5} opacity={0.5} />
-    </>
-  );
-}
-
-/** The wall, the pole on its two brackets, and the shelf. */
+/** The wall, the pole and the shelf. */
 export function RailBackdrop({ width, colors }: RailBackdropProps): ReactElement {
   return (
     <>
@@ -85,11 +66,6 @@ export function RailBackdrop({ width, colors }: RailBackdropProps): ReactElement
           blur={4.5}
         />
         <OakPole bounds={{ x: -2, y: -POLE_RADIUS, width: width + 4, height: 2 * POLE_RADIUS }} />
-        {[BRACKET_INSET, width - BRACKET_INSET].map((x, index) => (
-          <Placement key={index} x={x}>
-            <Bracket />
-          </Placement>
-        ))}
       </Placement>
     </>
   );

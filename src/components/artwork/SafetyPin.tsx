@@ -13,14 +13,16 @@ export const PIN_NEEDLE = 'M-28 6.6L30 5';
 export const PIN_CLASP =
   'M20-9.6H31C42.5-9.6 42.5 8.8 31 8.8H23.5C20.6 8.8 20.6 2 23.5 2H28C31.4 2 31.4-3.4 28-3.4H20Q18.6-6.5 20-9.6Z';
 const NEEDLE_PIVOT = { x: -28, y: 6.6 };
+// A Skia group that has an origin but no transform corrupts the canvas matrix.
+const CLOSED_TRANSFORM = [{ rotate: 0 }];
 
 interface SafetyPinProps {
-  /** Rotates the needle about the coil. Without it the pin is closed. */
+  /** Rotates the needle about the coil. The default closes the pin. */
   needleTransform?: Transforms3d | DerivedValue<Transforms3d>;
 }
 
 /** A horizontal gold safety pin, 76 points long and centered on the origin. */
-export function SafetyPin({ needleTransform = [{ rotate: 0 }] }: SafetyPinProps): ReactElement {
+export function SafetyPin({ needleTransform = CLOSED_TRANSFORM }: SafetyPinProps): ReactElement {
   return (
     <>
       <Group origin={NEEDLE_PIVOT} transform={needleTransform}>

@@ -26,7 +26,7 @@ export function Sparkle({ x, y, radius }: SparkleProps): ReactElement {
   return (
     <Placement x={x} y={y} scale={radius / 10}>
       <Glow radius={11} />
-      <Stroke path={FOUR_POINT_STAR} color={SPARKLE.edge} width={1.3} />
+      <Stroke path={FOUR_POINT_STAR} color={SPARKLE.edge} width={1.7} />
       <Path path={FOUR_POINT_STAR} color={SPARKLE.core} />
     </Placement>
   );

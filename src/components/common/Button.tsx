@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { IMAGES } from '@/constants/images';
-import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/constants/layout';
+import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import type { ColorName } from '@/constants/theme';
 import { useTheme } from '@/hooks/presentation/useTheme';
 
@@ -14,7 +14,7 @@ import { Touchable } from './Touchable';
 export const BUTTON_PRESETS = {
   primary: { fill: 'primary', border: 'primary', text: 'onPrimary' },
   neutral: { fill: 'surface', border: 'fieldOutline', text: 'text' },
-  quiet: { fill: 'surface', border: 'chipOutline', text: 'textSecondary' },
+  quiet: { fill: 'surface', border: 'surface', text: 'onTint' },
   destructive: { fill: 'tint', border: 'tint', text: 'onTint' },
   wine: { fill: 'wine', border: 'wine', text: 'onWine' },
   disabled: { fill: 'surfaceMuted', border: 'surfaceMuted', text: 'textSecondary' },
@@ -41,6 +41,7 @@ export function Button(props: ButtonProps): ReactElement {
       onPress={onPress}
       style={[
         styles.button,
+        preset === 'quiet' && styles.quiet,
         { backgroundColor: colors[fill], borderColor: colors[border], flexGrow },
       ]}
     >
@@ -74,6 +75,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     borderWidth: 1,
   },
+  quiet: { minHeight: MIN_TOUCH_SIZE },
   label: { flexShrink: 1, textAlign: 'center' },
   pin: { width: 31, height: 24 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },

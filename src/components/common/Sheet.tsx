@@ -51,7 +51,6 @@ export function Sheet(props: SheetProps): ReactElement {
   const dragOffset = useSharedValue(0);
   const duration = useMotionDuration(SHEET_DURATION_MS);
   const dragGesture = Gesture.Pan()
-    .withTestId('sheet-drag')
     .activeOffsetY(SPACING.sm)
     .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
     .onEnd(({ translationY, velocityY }) => {

@@ -87,5 +87,5 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.wall,
   },
   text: { maxWidth: 310, textAlign: 'center' },
-  action: { minWidth: 152, marginTop: SPACING.sm },
+  action: { minWidth: 176, marginTop: SPACING.sm },
 }));

@@ -54,4 +54,4 @@ export function EditorActions({ editor }: { editor: OutfitEditorController }): R
   );
 }
 
-const styles = StyleSheet.create({ actions: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ actions: { gap: SPACING.xs } });

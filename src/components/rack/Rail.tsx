@@ -1,31 +1,23 @@
-import { memo, useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
 
-import { ArtworkCanvas } from '@/components/artwork/ArtworkCanvas';
-import { POLE_CENTER_Y, RAIL_HEIGHT, RailBackdrop } from '@/components/artwork/RailBackdrop';
+import { POLE_CENTER_Y, RAIL_HEIGHT } from '@/components/artwork/RailBackdrop';
 import { AppText } from '@/components/common/AppText';
 import { FADE_DURATION_MS } from '@/constants/durations';
 import { SPACING } from '@/constants/layout';
 import { useReduceMotion } from '@/hooks/presentation/useReduceMotion';
 import { useTheme } from '@/hooks/presentation/useTheme';
 import type { CalendarDate } from '@/models/calendarDate';
+import { RAIL_CAPACITY } from '@/models/outfit';
 import type { Outfit } from '@/models/outfit';
 
+import { RailFixture } from './RailFixture';
 import { RailHanger } from './RailHanger';
 import { computeRailLayout } from './railLayout';
 import { useRailEntries } from './useRailEntries';
-
-const Backdrop = memo(function Backdrop({ width }: { width: number }): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <ArtworkCanvas bounds={{ x: 0, y: 0, width, height: RAIL_HEIGHT }}>
-      <RailBackdrop width={width} colors={colors} />
-    </ArtworkCanvas>
-  );
-});
 
 function EmptyRailMessage(): ReactElement {
   return (
@@ -58,8 +50,9 @@ export function Rail(props: RailProps): ReactElement {
   const isMotionReduced = useReduceMotion();
   const entries = useRailEntries(outfits);
   const { contentWidth, hookPositions } = computeRailLayout(width, outfits.length);
-  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollViewRef);
+  const scrollViewRef = useRef<Animated.ScrollView>(null);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.x));
 
   const scrollToRevealedOutfit = useLatestCallback(() => {
     const hookX = hookPositions[outfits.findIndex(({ id }) => id === revealedOutfitId)];
@@ -76,6 +69,7 @@ export function Rail(props: RailProps): ReactElement {
   return (
     <Animated.ScrollView
       ref={scrollViewRef}
+      onScroll={handleScroll}
       horizontal
       bounces={false}
       overScrollMode="never"
@@ -83,7 +77,7 @@ export function Rail(props: RailProps): ReactElement {
       style={[styles.scrollView, { backgroundColor: colors.wall }]}
     >
       <View style={[styles.content, { width: contentWidth }]}>
-        <Backdrop width={contentWidth} />
+        <RailFixture maxWidth={computeRailLayout(width, RAIL_CAPACITY).contentWidth} />
         {entries.map((entry, index) => (
           <RailHanger
             key={entry.outfit.id}

@@ -1,13 +1,8 @@
 import { memo, useState } from 'react';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  useDerivedValue,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
@@ -24,7 +19,7 @@ import { LONG_PRESS_DURATION_MS, PRESS_RELEASE_DURATION_MS } from '@/constants/d
 import { useReduceMotion } from '@/hooks/presentation/useReduceMotion';
 import type { CalendarDate } from '@/models/calendarDate';
 import { formatHangerDate } from '@/models/labels';
-import type { Occasion, Outfit } from '@/models/outfit';
+import type { Outfit } from '@/models/outfit';
 
 import { TagText } from './TagText';
 import { LANDING_DELAY_MS, useHangerPosition } from './useHangerPosition';
@@ -37,25 +32,16 @@ const TAG_Y = POLE_RADIUS + TAG_TOP;
 const CANVAS_BOUNDS = { x: -14, y: -6, width: WIDTH + 32, height: TAG_Y + HANGER_TAG.height + 34 };
 const LIFT_DISTANCE = 34;
 
-interface HangerDrawingProps {
-  occasion: Occasion;
-  liftProgress: SharedValue<number>;
-}
-
-// Memoized, because each render of a canvas redraws it. Swinging transforms the view instead.
-const HangerDrawing = memo(function HangerDrawing(props: HangerDrawingProps): ReactElement {
-  const { occasion, liftProgress } = props;
-  const poleBounds = useDerivedValue(() => ({
-    x: -WIDTH / 2,
-    y: LIFT_DISTANCE * liftProgress.get() - POLE_RADIUS,
-    width: WIDTH,
-    height: 2 * POLE_RADIUS,
-  }));
+// Memoized, because each render of a canvas redraws it. Motion transforms the view instead.
+const HangerDrawing = memo(function HangerDrawing({
+  occasion,
+  isOnPole,
+}: ComponentProps<typeof PaddedHanger>): ReactElement {
   return (
     <ArtworkCanvas bounds={CANVAS_BOUNDS}>
       <Placement x={WIDTH / 2} y={POLE_RADIUS}>
         <HangingTag occasion={occasion} />
-        <PaddedHanger occasion={occasion} poleBounds={poleBounds} />
+        <PaddedHanger occasion={occasion} isOnPole={isOnPole} />
       </Placement>
     </ArtworkCanvas>
   );
@@ -82,7 +68,8 @@ export function RailHanger(props: RailHangerProps): ReactElement {
 
   // The pin stays on the tag while the hanger lifts off.
   const [hasPin, setHasPin] = useState(false);
-  if (hasPin !== (isPinning || (hasPin && isRemoved))) setHasPin(!hasPin);
+  const needsPin = isPinning || (hasPin && isRemoved);
+  if (hasPin !== needsPin) setHasPin(needsPin);
 
   const { x, liftProgress } = useHangerPosition(phase, hookX);
   const landingDelayMs = phase === 'added' ? LANDING_DELAY_MS : 0;
@@ -90,7 +77,6 @@ export function RailHanger(props: RailHangerProps): ReactElement {
   const pressProgress = useSharedValue(0);
 
   const longPressGesture = Gesture.LongPress()
-    .withTestId(`hanger-long-press-${outfit.id}`)
     .enabled(!isInert)
     .minDuration(LONG_PRESS_DURATION_MS)
     .onBegin(() => {
@@ -118,7 +104,7 @@ export function RailHanger(props: RailHangerProps): ReactElement {
         aria-hidden={isRemoved}
         style={[styles.hanger, hasPin && styles.raised, animatedStyle]}
       >
-        <HangerDrawing occasion={outfit.occasion} liftProgress={liftProgress} />
+        <HangerDrawing occasion={outfit.occasion} isOnPole={!isRemoved} />
         <Pressable
           role="button"
           accessibilityLabel={`${outfit.title}, ${outfit.occasion}, ${dateLabel}`}
@@ -130,9 +116,14 @@ export function RailHanger(props: RailHangerProps): ReactElement {
           onPress={() => props.onOpen(outfit)}
           style={styles.target}
         >
-          <TagText outfit={outfit} dateLabel={dateLabel} isToday={outfit.plannedDate === today} />
+          <TagText
+            hasPin={hasPin}
+            outfit={outfit}
+            dateLabel={dateLabel}
+            isToday={outfit.plannedDate === today}
+          />
         </Pressable>
-        {hasPin ? <PinAnimation x={WIDTH / 2} y={TAG_Y + 27} scale={1.08} /> : null}
+        {hasPin ? <PinAnimation x={WIDTH / 2} y={TAG_Y + 31} scale={1.08} /> : null}
       </Animated.View>
     </GestureDetector>
   );

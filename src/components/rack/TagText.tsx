@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { HANGER_TAG } from '@/components/artwork/FabricTag';
 import { TAG_LABEL_BOUNDS } from '@/components/artwork/HangingTag';
 import { AppText } from '@/components/common/AppText';
+import { FADE_DURATION_MS } from '@/constants/durations';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { TAG } from '@/constants/materials';
+import { useEasedValue } from '@/hooks/presentation/useEasedValue';
 import type { Outfit } from '@/models/outfit';
 import { truncateText } from '@/models/text';
 
@@ -15,18 +18,22 @@ interface TagTextProps {
   outfit: Outfit;
   dateLabel: string;
   isToday: boolean;
+  /** The pin takes the occasion's position, so the occasion fades out. */
+  hasPin: boolean;
 }
 
 /** The text over a `HangingTag`. It is native text, because Skia has no font or emoji fallback. */
-export function TagText({ outfit, dateLabel, isToday }: TagTextProps): ReactElement {
+export function TagText({ outfit, dateLabel, isToday, hasPin }: TagTextProps): ReactElement {
+  const occasionOpacity = useEasedValue(1, hasPin ? 0 : 1, FADE_DURATION_MS);
+  const occasionStyle = useAnimatedStyle(() => ({ opacity: occasionOpacity.get() }));
   const fittedText = { maxScale: 'artwork', adjustsFontSizeToFit: true } as const;
   return (
     <View style={styles.tag}>
-      <View style={styles.occasionArea}>
+      <Animated.View style={[styles.occasionArea, occasionStyle]}>
         <AppText {...fittedText} variant="tagOccasion" numberOfLines={1} style={styles.fabricText}>
           {outfit.occasion.toUpperCase()}
         </AppText>
-      </View>
+      </Animated.View>
       <View style={styles.titleArea}>
         <AppText {...fittedText} variant="tagTitle" numberOfLines={4} style={styles.title}>
           {truncateText(outfit.title, MAX_TITLE_LENGTH)}
