@@ -3,6 +3,8 @@ import { expect } from '@playwright/test';
 /** A Thursday morning. */
 export const START_TIME = new Date('2027-01-14T08:00:00Z');
 
+const QUIET_PERIOD_MS = 500;
+
 export function getButton(page, name) {
   return page.getByRole('button', { name, exact: typeof name === 'string' });
 }
@@ -21,8 +23,28 @@ export async function openPreview(page, query = '') {
   await expect(page.getByRole('heading').first()).toBeVisible();
 }
 
+/** Waits until the page has not changed for `QUIET_PERIOD_MS`. */
+function waitForStablePage(page) {
+  return page.evaluate(
+    (quietPeriodMs) =>
+      new Promise((resolve) => {
+        let timer;
+        const observer = new MutationObserver(restartTimer);
+        function restartTimer() {
+          clearTimeout(timer);
+          timer = setTimeout(() => resolve(observer.disconnect()), quietPeriodMs);
+        }
+        observer.observe(document, { subtree: true, attributes: true, childList: true });
+        restartTimer();
+      }),
+    QUIET_PERIOD_MS,
+  );
+}
+
+/** A list recycles its elements during its first layout, so this waits for that to end. */
 export async function openTab(page, name) {
   await page.getByRole('tab', { name }).tap();
+  await waitForStablePage(page);
 }
 
 export async function addOutfit(page, title, occasion = 'Casual') {
@@ -56,6 +78,7 @@ export async function dragElement(page, locator, distanceX, distanceY) {
     await moveTouch((distanceX * step) / stepCount, (distanceY * step) / stepCount);
   }
   await endTouch();
+  await waitForStablePage(page);
 }
 
 export function swipeLeft(page, locator) {
