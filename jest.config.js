@@ -18,9 +18,6 @@ function createProject(platform) {
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@assets/(.*)$': '<rootDir>/assets/$1',
-      // Worklets in the CommonJS build capture the whole react-native module. Metro uses the source too.
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
     testEnvironment: '<rootDir>/test/support/environment.js',
     testMatch: ['<rootDir>/{src,test,dev,plugins}/**/*.test.ts?(x)'],

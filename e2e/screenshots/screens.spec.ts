@@ -1,14 +1,6 @@
 import { test } from '@playwright/test';
 
-import {
-  addOutfit,
-  dragElement,
-  getButton,
-  getField,
-  longPressElement,
-  openTab,
-  swipeLeft,
-} from '../support/preview';
+import { addOutfit, dragElement, getButton, getField, longPressElement, openTab, swipeLeft } from '../support/preview';
 import { openPhonePreview, saveScreenshot } from './screenshot';
 
 test('first launch', async ({ page }) => {

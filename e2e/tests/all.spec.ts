@@ -1,13 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import {
-  addOutfit,
-  getButton,
-  getField,
-  openPreview,
-  openTab,
-  swipeLeft,
-} from '../support/preview';
+import { addOutfit, getButton, getField, openPreview, openTab, swipeLeft } from '../support/preview';
 
 async function openAll(page, query = 'seed=sample') {
   await openPreview(page, query);
@@ -24,6 +17,30 @@ test('a swiped and deleted row returns on Undo', async ({ page }) => {
   await getButton(page, 'Undo').tap();
 
   await expect(row).toBeInViewport({ ratio: 1 });
+});
+
+test('a row can be swiped with a mouse', async ({ page }) => {
+  await openAll(page);
+  await getButton(page, /^Blue blazer,/).hover();
+  const { y } = await getButton(page, /^Blue blazer,/).boundingBox();
+
+  await page.mouse.down();
+  await page.mouse.move(60, y + 37, { steps: 10 });
+  await page.mouse.up();
+  await getButton(page, 'Delete').click();
+
+  await expect(page.getByText('Look deleted')).toBeVisible();
+});
+
+test('tapping a swiped row closes it', async ({ page }) => {
+  await openAll(page);
+  const row = getButton(page, /^Blue blazer,/);
+  await swipeLeft(page, row);
+
+  await row.tap({ force: true });
+
+  await expect(row).toBeInViewport({ ratio: 1 });
+  await expect(getField(page, 'Title')).toBeHidden();
 });
 
 test('swiping a second row closes the first', async ({ page }) => {

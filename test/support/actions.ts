@@ -88,9 +88,11 @@ export function longPressHanger(title) {
   return performGesture(getOutfitButton(title), 'LongPressGestureHandler');
 }
 
-/** The swipeable measures its row natively, which Jest cannot do. The browser tests drag for real. */
 export function swipeRowLeft(title) {
-  return dispatchEvent(getOutfitButton(title), 'swipeableOpenStartDrag');
+  return performGesture(getOutfitButton(title), 'PanGestureHandler', {
+    translationX: -150,
+    velocityX: -900,
+  });
 }
 
 export function dragSheetDown(heading, translationY = 200) {

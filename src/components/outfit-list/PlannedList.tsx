@@ -1,7 +1,6 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useCallback, useRef } from 'react';
+import { memo, useCallback, useState } from 'react';
 import type { ReactElement, Ref } from 'react';
-import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import useLatestCallback from 'use-latest-callback';
 
 import type { CalendarDate } from '@/models/calendarDate';
@@ -29,17 +28,17 @@ interface PlannedListProps {
 }
 
 export const PlannedList = memo(function PlannedList(props: PlannedListProps): ReactElement {
-  const { listRef, items, today, editingOutfitId, initialScrollIndex, onDelete } = props;
+  const { listRef, items, today, editingOutfitId, initialScrollIndex } = props;
 
-  // Only one row is swiped open at a time.
-  const swipedRowRef = useRef<SwipeableMethods | null>(null);
-  const setSwipedRow = useLatestCallback((swipeable: SwipeableMethods | null) => {
-    if (swipedRowRef.current !== swipeable) swipedRowRef.current?.close();
-    swipedRowRef.current = swipeable;
-  });
+  // The swipe state lives outside the recycled rows, and only one row is swiped at a time.
+  const [swipedId, setSwipedId] = useState<string | null>(null);
   const openOutfit = useLatestCallback((outfit: Outfit) => {
-    setSwipedRow(null);
+    setSwipedId(null);
     props.onOpen(outfit);
+  });
+  const deleteOutfit = useLatestCallback((id: string) => {
+    setSwipedId(null);
+    props.onDelete(id);
   });
 
   const renderItem = useCallback(
@@ -51,12 +50,13 @@ export const PlannedList = memo(function PlannedList(props: PlannedListProps): R
           outfit={item}
           today={today}
           onOpen={openOutfit}
-          onDelete={onDelete}
-          onSwipeStart={setSwipedRow}
+          onDelete={deleteOutfit}
+          isSwiped={item.id === swipedId}
+          onSwipe={setSwipedId}
         />
       );
     },
-    [today, editingOutfitId, openOutfit, onDelete, setSwipedRow],
+    [today, editingOutfitId, swipedId, openOutfit, deleteOutfit],
   );
 
   return (
@@ -70,7 +70,7 @@ export const PlannedList = memo(function PlannedList(props: PlannedListProps): R
       onViewableItemsChanged={({ viewableItems }) =>
         props.onFirstVisibleIndexChange(viewableItems[0]?.index ?? 0)
       }
-      onScrollBeginDrag={() => setSwipedRow(null)}
+      onScrollBeginDrag={() => setSwipedId(null)}
     />
   );
 });

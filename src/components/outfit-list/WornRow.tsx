@@ -2,6 +2,7 @@ import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { Image, View } from 'react-native';
 
+import { createAccessibilityAction } from '@/components/common/accessibilityAction';
 import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
 import { IMAGES } from '@/constants/images';
@@ -12,7 +13,7 @@ import type { CalendarDate } from '@/models/calendarDate';
 import { formatShortDate } from '@/models/labels';
 import type { WornOutfit } from '@/models/outfit';
 
-import { DELETE_ACCESSIBILITY_ACTIONS, useRowStyles } from './rowStyles';
+import { useRowStyles } from './rowStyles';
 import { RowSummary } from './RowSummary';
 
 interface WornRowProps {
@@ -31,10 +32,7 @@ export const WornRow = memo(function WornRow(props: WornRowProps): ReactElement 
     <View style={rowStyles.container}>
       <Touchable
         accessibilityLabel={`${title}, ${occasion}, Worn ${formatShortDate(wornDate, today)}`}
-        accessibilityActions={DELETE_ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          nativeEvent.actionName === 'delete' && onDelete(id)
-        }
+        {...createAccessibilityAction('Delete', () => onDelete(id))}
         onPress={() => onOpen(outfit)}
         style={[rowStyles.card, rowStyles.content]}
       >

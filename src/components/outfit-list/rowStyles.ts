@@ -18,5 +18,3 @@ export const useRowStyles = createStylesHook((colors) => ({
     paddingVertical: SPACING.sm + 2,
   },
 }));
-
-export const DELETE_ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];

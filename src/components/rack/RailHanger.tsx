@@ -15,6 +15,7 @@ import { PaddedHanger } from '@/components/artwork/PaddedHanger';
 import { PinAnimation } from '@/components/artwork/PinAnimation';
 import { Placement } from '@/components/artwork/Placement';
 import { POLE_CENTER_Y } from '@/components/artwork/RailBackdrop';
+import { createAccessibilityAction } from '@/components/common/accessibilityAction';
 import { LONG_PRESS_DURATION_MS, PRESS_RELEASE_DURATION_MS } from '@/constants/durations';
 import { useReduceMotion } from '@/hooks/presentation/useReduceMotion';
 import type { CalendarDate } from '@/models/calendarDate';
@@ -108,10 +109,7 @@ export function RailHanger(props: RailHangerProps): ReactElement {
         <Pressable
           role="button"
           accessibilityLabel={`${outfit.title}, ${outfit.occasion}, ${dateLabel}`}
-          accessibilityActions={[{ name: 'markWorn', label: 'Mark worn' }]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === 'markWorn' && markWorn()
-          }
+          {...createAccessibilityAction('Mark worn', markWorn)}
           disabled={isInert}
           onPress={() => props.onOpen(outfit)}
           style={styles.target}
