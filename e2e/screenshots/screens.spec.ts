@@ -1,6 +1,14 @@
 import { test } from '@playwright/test';
 
-import { addOutfit, dragElement, getButton, getField, longPressElement, openTab, swipeLeft } from '../support/preview';
+import {
+  addOutfit,
+  dragElement,
+  getButton,
+  getField,
+  longPressHanger,
+  openTab,
+  swipeLeft,
+} from '../support/preview';
 import { openPhonePreview, saveScreenshot } from './screenshot';
 
 test('first launch', async ({ page }) => {
@@ -26,12 +34,8 @@ test('rack', async ({ page }) => {
   await saveScreenshot(page, 'future-date-dialog');
   await getButton(page, 'Not yet').tap();
   await getButton(page, 'Delete').tap();
-  await longPressElement(
-    page,
-    getButton(page, 'Blue blazer, Work, Today'),
-    page.getByText('Pinned as worn'),
-  );
-  await saveScreenshot(page, 'snackbars');
+  await longPressHanger(page, getButton(page, 'Blue blazer, Work, Today'));
+  await saveScreenshot(page, 'snackbars', 1_700);
   await dragElement(page, getButton(page, /^Breton top and jeans,/), -300, 0);
   await saveScreenshot(page, 'rack-scrolled', 5_000);
 });

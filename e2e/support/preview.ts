@@ -85,9 +85,9 @@ export function swipeLeft(page, locator) {
   return dragElement(page, locator, -150, 0);
 }
 
-/** Holds a finger on `locator` until `resultLocator` appears. */
-export async function longPressElement(page, locator, resultLocator) {
+/** Holds a finger on a hanger until the pin appears. */
+export async function longPressHanger(page, locator) {
   const { endTouch } = await startTouch(page, locator);
-  await resultLocator.waitFor({ state: 'attached' });
+  await page.getByTestId('pin-animation').waitFor({ state: 'attached' });
   await endTouch();
 }

@@ -1,6 +1,14 @@
 import { expect, test } from '@playwright/test';
 
-import { addOutfit, dragElement, getButton, getField, longPressElement, openPreview, openTab } from '../support/preview';
+import {
+  addOutfit,
+  dragElement,
+  getButton,
+  getField,
+  longPressHanger,
+  openPreview,
+  openTab,
+} from '../support/preview';
 
 test('an outfit is planned, pinned by a long press, and intact after a reload', async ({
   page,
@@ -8,11 +16,7 @@ test('an outfit is planned, pinned by a long press, and intact after a reload', 
   await openPreview(page);
   await addOutfit(page, 'Blue blazer', 'Work');
 
-  await longPressElement(
-    page,
-    getButton(page, 'Blue blazer, Work, Today'),
-    page.getByTestId('pin-animation'),
-  );
+  await longPressHanger(page, getButton(page, 'Blue blazer, Work, Today'));
 
   await expect(page.getByLabel('Worn this week: 1')).toBeVisible();
   await page.reload();

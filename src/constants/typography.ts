@@ -34,7 +34,7 @@ export const INPUT_TEXT_STYLE = { fontFamily: regular, fontSize: 16 } as const;
 /** Caps on the system text size. */
 export const MAX_FONT_SCALE = {
   default: 2,
-  /** The tab bar, the week strip and the hint beside the floating button, whose width is fixed. */
+  /** Fixed headers, the tab bar, day numbers and the hint beside the floating button. */
   compact: 1.3,
   /** Text on tags and patches, which must stay inside the drawing. */
   artwork: 1.15,

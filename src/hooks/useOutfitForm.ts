@@ -2,7 +2,7 @@ import { useFormik } from 'formik';
 import { useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import type { ScrollAnchor } from '@/components/common/ModalScrollView';
+import type { ScrollAnchor } from '@/components/common/ContentScrollView';
 import type { OutfitFormController, TextFieldName } from '@/components/outfit-form/OutfitForm';
 import type { CalendarDate } from '@/models/calendarDate';
 import { validateDraft } from '@/models/outfitDraft';

@@ -65,7 +65,7 @@ export function SettingsSheet({ isClosing, onClose }: SheetState): ReactElement 
         <View style={styles.texts}>
           <AppText variant="rowTitle">Reduce motion</AppText>
           <AppText variant="body" color="textSecondary">
-            Turns off the sparkle and the sway
+            No sparkle and no hanger sway
           </AppText>
         </View>
         <View aria-hidden style={styles.switch}>

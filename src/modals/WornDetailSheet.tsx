@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Image, View } from 'react-native';
+import { Image, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button, ButtonRow } from '@/components/common/Button';
@@ -19,11 +19,15 @@ import type { WornOutfit } from '@/models/outfit';
 
 import type { SheetState } from './SheetState';
 
+/** With less room than this, the text moves under the tag. */
+const MIN_TEXT_WIDTH = 160;
+
 export function WornDetailSheet(props: SheetState & { outfit: WornOutfit }): ReactElement {
   const { outfit, isClosing, onClose } = props;
   const { id, title, occasion, plannedDate, wornDate, notes } = outfit;
   const styles = useStyles();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { deleteOutfit, unmarkOutfitWorn } = useActions();
   const runExclusively = useExclusiveAction();
 
@@ -59,7 +63,7 @@ export function WornDetailSheet(props: SheetState & { outfit: WornOutfit }): Rea
     >
       <View style={styles.summary}>
         <WornTag occasion={occasion} />
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant="sheetTitle">{title}</AppText>
           <View style={styles.dateRow}>
             <Image source={IMAGES.starBadge} style={styles.star} />
@@ -90,12 +94,13 @@ const useStyles = createStylesHook((colors) => ({
   summary: {
     flexDirection: 'row',
     alignItems: 'center',
-    columnGap: SPACING.xl - SPACING.xs,
+    flexWrap: 'wrap',
+    gap: SPACING.xl - SPACING.xs,
     paddingLeft: SPACING.sm,
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.md,
   },
-  texts: { flex: 1, gap: SPACING.sm },
+  texts: { flexGrow: 1, flexShrink: 1, gap: SPACING.sm },
   dateRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   dates: { flex: 1 },
   star: { width: 32, height: 32 },

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AddButton } from '@/components/common/AddButton';
+import { ContentScrollView } from '@/components/common/ContentScrollView';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen, ScreenHeader } from '@/components/common/Screen';
 import { ReadErrorMessage } from '@/components/common/StatusMessage';
@@ -75,7 +76,7 @@ export function RackScreen({ navigation }: TabScreenProps<'Rack'>): ReactElement
   const patchWidth = (width - 2 * GUTTER - SPACING.md) / 2;
   return (
     <Screen onLayout={handleLayout}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ContentScrollView contentContainerStyle={styles.content}>
         {header}
         <View style={styles.patches}>
           <CounterPatch
@@ -108,7 +109,7 @@ export function RackScreen({ navigation }: TabScreenProps<'Rack'>): ReactElement
           width={width}
           onDayPress={openDay}
         />
-      </ScrollView>
+      </ContentScrollView>
       <RackHint isRailEmpty={rack.upcomingOutfits.length === 0} />
       <AddButton onPress={() => openSheet({ type: 'quickAdd', plannedDate: today })} />
     </Screen>
@@ -121,7 +122,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: SPACING.md,
     paddingHorizontal: GUTTER,
-    paddingTop: SPACING.xs,
     paddingBottom: SPACING.lg,
   },
 });

@@ -46,7 +46,7 @@ export function WornScreen({ navigation }: TabScreenProps<'Worn'>): ReactElement
         <StatusMessage
           illustration={IMAGES.emptyDiary}
           title="Your style diary starts with your first pinned look."
-          message="Hold a hanger on your rack to pin it as worn."
+          message="Hold a hanger to pin it as worn."
           action={{ label: 'Go to your rack', onPress: () => navigation.navigate('Rack') }}
         />
       );

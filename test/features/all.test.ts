@@ -1,6 +1,31 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, blurField, buildOutfit, buildWornOutfit, getButton, getField, getOutfitButton, getOutfitButtons, getOutfitLabels, getOutfitTitles, openTab, pressAndroidBack, pressButton, pressButtonAndWait, pressOutfit, queryButton, queryField, renderApp, swipeRowLeft, testOn, TODAY, TOMORROW, typeText, waitForTransition } from '../support';
+import {
+  advanceTime,
+  blurField,
+  buildOutfit,
+  buildWornOutfit,
+  getButton,
+  getField,
+  getOutfitButton,
+  getOutfitButtons,
+  getOutfitLabels,
+  getOutfitTitles,
+  openTab,
+  pressAndroidBack,
+  pressButton,
+  pressButtonAndWait,
+  pressOutfit,
+  queryButton,
+  queryField,
+  renderApp,
+  swipeRowLeft,
+  testOn,
+  TODAY,
+  TOMORROW,
+  typeText,
+  waitForTransition,
+} from '../support';
 
 async function openAll(outfits, options = {}) {
   const app = await renderApp({ outfits, ...options });

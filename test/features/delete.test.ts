@@ -1,6 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
-import { addOutfit, advanceTime, buildOutfit, deleteRow, getOutfitTitles, getTitles, getWeekCounts, openTab, pressButton, queryButton, renderApp, suspendUntil, TODAY } from '../support';
+import {
+  addOutfit,
+  advanceTime,
+  buildOutfit,
+  deleteRow,
+  getOutfitTitles,
+  getTitles,
+  getWeekCounts,
+  openTab,
+  pressButton,
+  queryButton,
+  renderApp,
+  suspendUntil,
+  TODAY,
+} from '../support';
 
 const OUTFITS = [buildOutfit(), buildOutfit({ title: 'Jeans' })];
 

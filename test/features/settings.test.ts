@@ -1,6 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildOutfit, buildWornOutfit, deleteAllData, dispatchEvent, getButton, getOutfitTitles, getWeekCounts, InMemoryRepository, pressButton, pressButtonAndWait, pressOutfit, queryButton, renderApp } from '../support';
+import {
+  buildOutfit,
+  buildWornOutfit,
+  deleteAllData,
+  dispatchEvent,
+  getButton,
+  getOutfitTitles,
+  getWeekCounts,
+  InMemoryRepository,
+  pressButton,
+  pressButtonAndWait,
+  pressOutfit,
+  queryButton,
+  renderApp,
+} from '../support';
 
 function getReduceMotionSwitch() {
   return screen.getByRole('switch', { name: 'Reduce motion' });

@@ -2,7 +2,19 @@ import { screen } from '@testing-library/react-native';
 
 import { openSqliteRepository } from '@/services/sqliteOutfitRepository';
 
-import { addOutfit, buildOutfit, buildWornOutfit, getButton, getOutfitTitles, InMemoryRepository, openTab, openTestDatabase, pressButton, readFixture, renderApp } from '../support';
+import {
+  addOutfit,
+  buildOutfit,
+  buildWornOutfit,
+  getButton,
+  getOutfitTitles,
+  InMemoryRepository,
+  openTab,
+  openTestDatabase,
+  pressButton,
+  readFixture,
+  renderApp,
+} from '../support';
 
 describe('while storage loads', () => {
   test('Rack shows no empty rail', async () => {

@@ -1,6 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildWornOutfit, getOutfitTitles, openTab, pressButton, pressButtonAndWait, pressOutfit, queryField, renderApp, typeText } from '../support';
+import {
+  buildWornOutfit,
+  getOutfitTitles,
+  openTab,
+  pressButton,
+  pressButtonAndWait,
+  pressOutfit,
+  queryField,
+  renderApp,
+  typeText,
+} from '../support';
 
 const DIARY = [
   buildWornOutfit({

@@ -9,8 +9,8 @@ import { RADIUS, SPACING } from '@/constants/layout';
 import { useEasedValue } from '@/hooks/presentation/useEasedValue';
 
 import { ButtonRow } from './Button';
-import { ModalScrollView } from './ModalScrollView';
-import type { ScrollAnchor } from './ModalScrollView';
+import { ContentScrollView } from './ContentScrollView';
+import type { ScrollAnchor } from './ContentScrollView';
 import { ModalTitle } from './ModalTitle';
 
 interface AppDialogProps {
@@ -32,14 +32,14 @@ export function AppDialog(props: AppDialogProps): ReactElement {
         {/* Dialog is positioned absolutely, so it needs a parent inside the keyboard padding. */}
         <View style={styles.fill}>
           <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
-            <ModalScrollView
+            <ContentScrollView
               anchor={scrollAnchor}
               style={styles.scrollView}
               contentContainerStyle={styles.content}
             >
               <ModalTitle>{title}</ModalTitle>
               {children}
-            </ModalScrollView>
+            </ContentScrollView>
             <View style={styles.buttons}>
               <ButtonRow>{buttons}</ButtonRow>
             </View>

@@ -15,6 +15,7 @@ interface ChoiceChipProps {
   accessibilityLabel?: string;
   icon?: IconName;
   isSelected?: boolean;
+  maxScale?: keyof typeof MAX_FONT_SCALE;
   style?: StyleProp<ViewStyle>;
   textStyle?: StyleProp<TextStyle>;
   onPress: () => void;
@@ -30,7 +31,7 @@ export function ChoiceChip(props: ChoiceChipProps): ReactElement {
       selected={isSelected}
       showSelectedCheck={false}
       accessibilityLabel={accessibilityLabel}
-      maxFontSizeMultiplier={MAX_FONT_SCALE.default}
+      maxFontSizeMultiplier={MAX_FONT_SCALE[props.maxScale ?? 'default']}
       onPress={onPress}
       style={[
         styles.chip,

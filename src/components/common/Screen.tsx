@@ -27,7 +27,7 @@ export function ScreenHeader({ title, subtitle, children }: ScreenHeaderProps): 
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <AppText variant="body" color="textSecondary">
+        <AppText variant="body" color="textSecondary" maxScale="compact">
           {subtitle}
         </AppText>
         <AppText variant="screenTitle" role="heading" maxScale="compact">

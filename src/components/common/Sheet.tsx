@@ -15,8 +15,8 @@ import { useLayoutSize } from '@/hooks/presentation/useLayoutSize';
 import { useMotionDuration } from '@/hooks/presentation/useReduceMotion';
 import { createStylesHook, useTheme } from '@/hooks/presentation/useTheme';
 
-import { ModalScrollView } from './ModalScrollView';
-import type { ScrollAnchor } from './ModalScrollView';
+import { ContentScrollView } from './ContentScrollView';
+import type { ScrollAnchor } from './ContentScrollView';
 
 const CLOSE_DRAG_DISTANCE = 96;
 const CLOSE_DRAG_VELOCITY = 900;
@@ -96,9 +96,9 @@ export function Sheet(props: SheetProps): ReactElement {
               {header}
             </View>
           </GestureDetector>
-          <ModalScrollView anchor={scrollAnchor} contentContainerStyle={styles.content}>
+          <ContentScrollView anchor={scrollAnchor} contentContainerStyle={styles.content}>
             {children}
-          </ModalScrollView>
+          </ContentScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>

@@ -20,7 +20,7 @@ export function SheetHeader({ title, caption, onClose, children }: SheetHeaderPr
     <View style={styles.header}>
       {children}
       <View style={styles.titles}>
-        <ModalTitle numberOfLines={1}>{title}</ModalTitle>
+        <ModalTitle isCompact>{title}</ModalTitle>
         {caption ? (
           <AppText variant="caption" color="textSecondary" maxScale="compact">
             {caption}

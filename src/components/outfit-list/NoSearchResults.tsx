@@ -13,7 +13,7 @@ export function NoSearchResults({ query, onClear }: NoSearchResultsProps): React
     <StatusMessage
       illustration={IMAGES.noResults}
       title={`No looks match '${query.trim()}'`}
-      message="Try part of a title, or an occasion like Work."
+      message="Try part of a title, or an occasion."
       action={{ label: 'Clear', onPress: onClear }}
     />
   );

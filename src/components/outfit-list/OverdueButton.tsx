@@ -14,6 +14,7 @@ export function OverdueButton({ overdueCount, onPress }: OverdueButtonProps): Re
   return (
     <ChoiceChip
       icon="arrow-up"
+      maxScale="compact"
       label={`${formatNumber(overdueCount)} overdue`}
       onPress={onPress}
       style={{ backgroundColor: colors.tint, borderColor: colors.tint }}

@@ -21,12 +21,47 @@ import { FELT } from '@/constants/materials';
 import { useReduceMotion } from '@/hooks/presentation/useReduceMotion';
 import { formatNumber } from '@/models/labels';
 
-const HEIGHT = 96;
 const SHADOW_MARGIN = 12;
-const NARROW_WIDTH = 160;
+/** A narrow phone is also a short one, where smaller patches keep the tags' dates in view. */
+const COMPACT_MAX_WIDTH = 150;
+const SIZES = {
+  regular: {
+    height: 100,
+    paddingLeft: 22,
+    countVariant: 'patchCount',
+    labelVariant: 'label',
+    emblemScale: 1,
+  },
+  compact: {
+    height: 68,
+    paddingLeft: 17,
+    countVariant: 'sheetTitle',
+    labelVariant: 'captionStrong',
+    emblemScale: 0.68,
+  },
+} as const;
+
+function getSize(width: number): (typeof SIZES)[keyof typeof SIZES] {
+  return width <= COMPACT_MAX_WIDTH ? SIZES.compact : SIZES.regular;
+}
+
 /** An upper bound for one character of the count, and the room that the emblem needs beside it. */
 const DIGIT_WIDTH = 25;
 const EMBLEM_WIDTH = 82;
+
+/** Each is centered on the origin. */
+const EMBLEMS = {
+  felt: (
+    <Placement x={-14} y={-18} scale={1.5}>
+      <HangerGlyph color={FELT.stitch} />
+    </Placement>
+  ),
+  linen: (
+    <Placement angle={-32} scale={0.62}>
+      <SafetyPin />
+    </Placement>
+  ),
+};
 
 interface PatchDrawingProps {
   material: PatchMaterial;
@@ -36,18 +71,14 @@ interface PatchDrawingProps {
 
 const PatchDrawing = memo(function PatchDrawing(props: PatchDrawingProps): ReactElement {
   const { material, width, hasEmblem } = props;
-  const bounds = { x: 0, y: 0, width, height: HEIGHT };
+  const { height, emblemScale } = getSize(width);
+  const bounds = { x: 0, y: 0, width, height };
   return (
     <ArtworkCanvas bounds={insetBounds(bounds, -SHADOW_MARGIN)}>
       <FabricPatch material={material} bounds={bounds} />
-      {hasEmblem && material === 'felt' ? (
-        <Placement x={width - 57} y={18} scale={1.5}>
-          <HangerGlyph color={FELT.stitch} />
-        </Placement>
-      ) : null}
-      {hasEmblem && material === 'linen' ? (
-        <Placement x={width - 42} y={36} angle={-32} scale={0.62}>
-          <SafetyPin />
+      {hasEmblem ? (
+        <Placement x={width - 42 * emblemScale - 2} y={38 * emblemScale} scale={emblemScale}>
+          {EMBLEMS[material]}
         </Placement>
       ) : null}
     </ArtworkCanvas>
@@ -75,7 +106,7 @@ export function CounterPatch({ material, label, count, width }: CounterPatchProp
   const countStyle = useAnimatedStyle(() => ({ transform: [{ scale: countScale.get() }] }));
 
   const countText = formatNumber(count);
-  const isNarrow = width < NARROW_WIDTH;
+  const { height, paddingLeft, countVariant, labelVariant, emblemScale } = getSize(width);
   const textProps = {
     maxScale: 'artwork',
     numberOfLines: 1,
@@ -91,15 +122,15 @@ export function CounterPatch({ material, label, count, width }: CounterPatchProp
       <PatchDrawing
         material={material}
         width={width}
-        hasEmblem={countText.length * DIGIT_WIDTH + EMBLEM_WIDTH <= width}
+        hasEmblem={(countText.length * DIGIT_WIDTH + EMBLEM_WIDTH) * emblemScale <= width}
       />
-      <View style={[styles.content, isNarrow && styles.narrowContent]}>
+      <View style={[styles.content, { height, paddingLeft }]}>
         <Animated.View style={[styles.count, countStyle]}>
-          <AppText {...textProps} variant="patchCount">
+          <AppText {...textProps} variant={countVariant}>
             {countText}
           </AppText>
         </Animated.View>
-        <AppText {...textProps} variant={isNarrow ? 'captionStrong' : 'label'}>
+        <AppText {...textProps} variant={labelVariant}>
           {label}
         </AppText>
       </View>
@@ -108,7 +139,6 @@ export function CounterPatch({ material, label, count, width }: CounterPatchProp
 }
 
 const styles = StyleSheet.create({
-  content: { height: HEIGHT, justifyContent: 'center', paddingLeft: 22, paddingRight: 14 },
-  narrowContent: { paddingLeft: 17 },
+  content: { justifyContent: 'center', paddingRight: 14 },
   count: { alignSelf: 'flex-start', maxWidth: '100%' },
 });
