@@ -1,7 +1,6 @@
 import { Group, LinearGradient, Path, Rect } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 
-import { CastShadow } from '@/components/artwork/CastShadow';
 import { HOOK, PADDED_BAR, PaddedHanger } from '@/components/artwork/PaddedHanger';
 import { buildRoundedRectPath } from '@/components/artwork/paths';
 import { Placement } from '@/components/artwork/Placement';
@@ -16,11 +15,13 @@ const SIDE = 128;
 const CENTER = SIDE / 2;
 const BOUNDS = { x: 0, y: 0, width: SIDE, height: SIDE };
 /** Keeps the logo inside the circle, 61% of the side, that every Android launcher mask shows. */
-const ADAPTIVE_SCALE = 0.64;
+const ADAPTIVE_SCALE = 0.58;
 
 // Relative to the center of the logo.
-const HANGER_POSITION = { y: -38, scale: 0.94 };
-const PIN_POSITION = { x: -1, y: 36, angle: -12, scale: 0.86 };
+const HANGER_POSITION = { y: -36, scale: 0.98 };
+const PIN_POSITION = { x: -1, y: 32, angle: -17, scale: 1.2 };
+/** In one color the pin must not touch the hanger. */
+const SILHOUETTE_PIN_POSITION = { x: -1, y: 40, angle: -10, scale: 0.86 };
 
 function CoralBackground(): ReactElement {
   return (
@@ -41,7 +42,14 @@ function Logo({ scale }: { scale: number }): ReactElement {
         <PaddedHanger occasion="Work" isOnPole={false} />
       </Placement>
       <Placement {...PIN_POSITION}>
-        <CastShadow path={PIN_BACK_WIRE + PIN_NEEDLE} distance="near" strokeWidth={5} />
+        {/* A dark outline keeps the gold distinct from the coral at launcher size. */}
+        <Stroke
+          path={PIN_BACK_WIRE + PIN_NEEDLE + PIN_CLASP}
+          color={PALETTE.wine}
+          width={5.5}
+          opacity={0.75}
+          blur={0.8}
+        />
         <SafetyPin />
       </Placement>
       <Sparkle x={35} y={-25} radius={10} />
@@ -58,7 +66,7 @@ function LogoSilhouette(): ReactElement {
         <Stroke path={HOOK} color={color} width={5} />
         <Path path={PADDED_BAR} color={color} />
       </Placement>
-      <Placement {...PIN_POSITION}>
+      <Placement {...SILHOUETTE_PIN_POSITION}>
         <Stroke path={PIN_BACK_WIRE + PIN_NEEDLE} color={color} width={4} />
         <Path path={PIN_CLASP} color={color} />
       </Placement>
@@ -75,7 +83,7 @@ export const IDENTITY_IMAGES: ImageDefinition[] = [
     drawing: (
       <>
         <CoralBackground />
-        <Logo scale={1} />
+        <Logo scale={0.96} />
       </>
     ),
   },
@@ -88,7 +96,7 @@ export const IDENTITY_IMAGES: ImageDefinition[] = [
     drawing: (
       <Group clip={buildRoundedRectPath(BOUNDS, CENTER)}>
         <CoralBackground />
-        <Logo scale={0.84} />
+        <Logo scale={0.8} />
       </Group>
     ),
   },

@@ -37,12 +37,12 @@ function BareHanger(): ReactElement {
 function PinnedTags(): ReactElement {
   return (
     <>
-      <Placement x={92} y={26} angle={16} scale={0.82}>
+      <Placement x={92} y={26} angle={16} scale={0.73}>
         <FabricTag occasion="Casual" shape={DETAIL_TAG} shadow="near" />
       </Placement>
-      <Placement x={102} y={24} angle={-9} scale={0.92}>
+      <Placement x={102} y={24} angle={-9} scale={0.82}>
         <FabricTag occasion="Evening" shape={DETAIL_TAG} shadow="near" />
-        <Placement y={68} angle={-32} scale={0.95}>
+        <Placement y={76} angle={-32} scale={1.08}>
           <SafetyPin />
         </Placement>
       </Placement>
@@ -56,7 +56,7 @@ function PinnedTags(): ReactElement {
 function MagnifiedTag(): ReactElement {
   return (
     <>
-      <Placement x={94} y={24} angle={8} scale={0.9}>
+      <Placement x={94} y={24} angle={8} scale={0.8}>
         <FabricTag occasion="Casual" shape={DETAIL_TAG} shadow="near" />
       </Placement>
       <Placement x={112} y={92} angle={42}>
@@ -74,7 +74,7 @@ function MagnifiedTag(): ReactElement {
 function UnfastenedTag(): ReactElement {
   return (
     <>
-      <Placement x={94} y={24} angle={10} scale={0.9}>
+      <Placement x={94} y={24} angle={10} scale={0.8}>
         <FabricTag occasion="Work" shape={DETAIL_TAG} shadow="near" />
       </Placement>
       <Placement x={122} y={98} angle={-38} scale={1.05}>

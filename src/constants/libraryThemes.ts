@@ -27,7 +27,7 @@ export function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
       inverseSurface: colors.snackbar,
       inverseOnSurface: colors.onSnackbar,
       inversePrimary: colors.snackbarAction,
-      elevation: { ...baseTheme.colors.elevation, level3: colors.surface },
+      elevation: { ...baseTheme.colors.elevation, level3: colors.dialog },
     },
   };
 }

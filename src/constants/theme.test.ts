@@ -8,8 +8,8 @@ const MIN_TEXT_CONTRAST = 4.5;
 
 /** Each text token and every background that it is drawn on. */
 const BACKGROUNDS_BY_TEXT = {
-  text: ['background', 'surface', 'wall', 'wallLight'],
-  textSecondary: ['background', 'surface', 'wall', 'wallLight'],
+  text: ['background', 'surface', 'surfaceMuted', 'dialog', 'wall', 'wallLight'],
+  textSecondary: ['background', 'surface', 'surfaceMuted', 'dialog', 'wall', 'wallLight'],
   primary: ['background', 'surface'],
   onPrimary: ['primary'],
   onTint: ['tint', 'background', 'surface'],

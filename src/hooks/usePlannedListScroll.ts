@@ -6,6 +6,7 @@ import useLatestCallback from 'use-latest-callback';
 import type { OutfitListRef } from '@/components/outfit-list/OutfitList';
 import { ROW_HEIGHT, SECTION_HEADER_HEIGHT } from '@/components/outfit-list/rowStyles';
 import { FADE_DURATION_MS, ROW_EXPAND_DURATION_MS } from '@/constants/durations';
+import { SPACING } from '@/constants/layout';
 import type { CalendarDate } from '@/models/calendarDate';
 import { findSectionIndex } from '@/models/listItems';
 import type { ListItem } from '@/models/listItems';
@@ -27,7 +28,6 @@ interface PlannedListScrollOptions {
   view: PlannedListView;
   viewportHeight: number;
   editingOutfitId: string | undefined;
-  isPinning: boolean;
 }
 
 interface PlannedListScroll {
@@ -37,7 +37,7 @@ interface PlannedListScroll {
 }
 
 export function usePlannedListScroll(options: PlannedListScrollOptions): PlannedListScroll {
-  const { items, overdueCount, view, viewportHeight, editingOutfitId, isPinning } = options;
+  const { items, overdueCount, view, viewportHeight, editingOutfitId } = options;
   const today = useToday();
   const isAnimated = !useReduceMotion();
   const { fontScale } = useWindowDimensions();
@@ -67,7 +67,7 @@ export function usePlannedListScroll(options: PlannedListScrollOptions): Planned
   const scrollToEditor = useLatestCallback((animated: boolean) => {
     // The date header stays in view only if the whole editor fits under it.
     const spareHeight = viewportHeight - (listRef.current?.getLayout(editorIndex)?.height ?? 0);
-    const viewOffset = spareHeight < SECTION_HEADER_HEIGHT ? 0 : -SECTION_HEADER_HEIGHT;
+    const viewOffset = spareHeight < SECTION_HEADER_HEIGHT ? -SPACING.xs : -SECTION_HEADER_HEIGHT;
     void listRef.current?.scrollToIndex({ index: editorIndex, viewOffset, animated });
   });
   const previousOutfitIdRef = useRef(editingOutfitId);
@@ -75,12 +75,12 @@ export function usePlannedListScroll(options: PlannedListScrollOptions): Planned
     const wasAlreadyOpen = previousOutfitIdRef.current === editingOutfitId;
     previousOutfitIdRef.current = editingOutfitId;
     if (editorIndex === -1) return;
-    // An open editor that moved, or whose tag is being pinned, comes into view at once.
-    if (wasAlreadyOpen) scrollToEditor(isPinning && isAnimated);
+    // An open editor that moved comes into view at once.
+    if (wasAlreadyOpen) scrollToEditor(false);
     // The list can scroll far enough only after the row has expanded and been measured.
     const timer = setTimeout(scrollToEditor, ROW_EXPAND_DURATION_MS + FADE_DURATION_MS, isAnimated);
     return () => clearTimeout(timer);
-  }, [editingOutfitId, editorIndex, isPinning, isAnimated, scrollToEditor]);
+  }, [editingOutfitId, editorIndex, isAnimated, scrollToEditor]);
 
   return {
     listRef,

@@ -29,8 +29,9 @@ export function DeleteAllDataDialog({ onClose }: { onClose: () => void }): React
         <>
           <Button label="Cancel" preset="neutral" flexGrow={1} onPress={onClose} />
           <Button
-            label="Delete everything"
-            preset="primary"
+            label="Delete all"
+            preset="destructive"
+            icon="trash-outline"
             flexGrow={1}
             isDisabled={typedText.trim() !== CONFIRMATION_WORD}
             onPress={() => runExclusively(deleteAndClose)}

@@ -5,6 +5,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { SheetHeader } from '@/components/common/SheetHeader';
 import { AUTOSAVE_CAPTION, EditorActions } from '@/components/outfit-form/EditorActions';
 import { OutfitForm } from '@/components/outfit-form/OutfitForm';
+import { PinOverlay } from '@/components/outfit-form/PinOverlay';
 import { SHEET_DURATION_MS } from '@/constants/durations';
 import { useOutfitEditor } from '@/hooks/useOutfitEditor';
 import type { Outfit } from '@/models/outfit';
@@ -24,12 +25,12 @@ export function EditorSheet(props: SheetState & { outfit: Outfit }): ReactElemen
   return (
     <Sheet
       isClosing={isClosing}
-      isInert={isPinning}
+      overlay={isPinning ? <PinOverlay occasion={form.draft.occasion} /> : null}
       onRequestClose={requestClose}
       scrollAnchor={form.scrollAnchor}
       header={
         <SheetHeader title={title} caption={AUTOSAVE_CAPTION} onClose={requestClose}>
-          <OccasionSwatch occasion={form.draft.occasion} isPinning={isPinning} />
+          <OccasionSwatch occasion={form.draft.occasion} />
         </SheetHeader>
       }
       footer={<EditorActions editor={editor} />}

@@ -66,7 +66,7 @@ export function QuickAddSheet(props: SheetState & { plannedDate: CalendarDate })
       isClosing={isClosing}
       onRequestClose={requestClose}
       scrollAnchor={form.scrollAnchor}
-      header={<ModalTitle isCompact>Hang a new look</ModalTitle>}
+      header={<ModalTitle preset="sheet">Hang a new look</ModalTitle>}
       footer={
         <ButtonRow>
           <Button label="Cancel" preset="neutral" flexGrow={1} onPress={requestClose} />

@@ -15,10 +15,10 @@ import {
 import { useModalStore, useQueryStore, useSnackbarStore } from '@/hooks/useStores';
 
 /** The smallest screen width, divided by the font scale, with room for a snackbar beside the button. */
-const SIDE_BY_SIDE_MIN_WIDTH = 375;
+const SIDE_BY_SIDE_MIN_WIDTH = { withAction: 360, withoutAction: 320 };
 
 /** Keeps the snackbars clear of the keyboard, a sheet's actions, the tab bar and the floating button. */
-function useSnackbarPosition(): ViewStyle {
+function useSnackbarPosition(hasAction: boolean): ViewStyle {
   const isSheetOpen = useModalStore((state) => state.sheet !== null && !state.isSheetClosing);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const hasAddButton = useQueryStore((state) => state.activeTab !== 'Worn');
@@ -28,14 +28,14 @@ function useSnackbarPosition(): ViewStyle {
 
   if (isSheetOpen || isKeyboardVisible) return { top: insets.top + SPACING.sm };
   if (!hasAddButton) return { bottom: tabBarHeight + SPACING.md };
-  if (width / fontScale < SIDE_BY_SIDE_MIN_WIDTH)
+  if (width / fontScale < SIDE_BY_SIDE_MIN_WIDTH[hasAction ? 'withAction' : 'withoutAction'])
     return { bottom: tabBarHeight + ADD_BUTTON_CLEARANCE };
   return { bottom: tabBarHeight + SPACING.md, right: GUTTER + ADD_BUTTON_SIZE.width + SPACING.sm };
 }
 
 export function SnackbarHost(): ReactElement {
   const { snackbars, dismissSnackbar } = useSnackbarStore((state) => state);
-  const position = useSnackbarPosition();
+  const position = useSnackbarPosition(snackbars.some(({ action }) => action));
   return (
     <View style={[styles.host, position]}>
       {snackbars.map(({ key, channel, text, icon, action }) => (

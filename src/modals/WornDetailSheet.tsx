@@ -4,10 +4,10 @@ import { Image, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button, ButtonRow } from '@/components/common/Button';
 import { Field } from '@/components/common/Field';
+import { PinnedTag } from '@/components/common/PinnedTag';
 import { Sheet } from '@/components/common/Sheet';
 import { SheetHeader } from '@/components/common/SheetHeader';
 import { Stitching } from '@/components/common/Stitching';
-import { WornTag } from '@/components/outfit-list/WornTag';
 import { IMAGES } from '@/constants/images';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createStylesHook, useTheme } from '@/hooks/presentation/useTheme';
@@ -20,7 +20,7 @@ import type { WornOutfit } from '@/models/outfit';
 import type { SheetState } from './SheetState';
 
 /** With less room than this, the text moves under the tag. */
-const MIN_TEXT_WIDTH = 160;
+const MIN_TEXT_WIDTH = 150;
 
 export function WornDetailSheet(props: SheetState & { outfit: WornOutfit }): ReactElement {
   const { outfit, isClosing, onClose } = props;
@@ -41,7 +41,7 @@ export function WornDetailSheet(props: SheetState & { outfit: WornOutfit }): Rea
     <Sheet
       isClosing={isClosing}
       onRequestClose={onClose}
-      header={<SheetHeader title="From your diary" onClose={onClose} />}
+      header={<SheetHeader title="From your diary" isSubtle onClose={onClose} />}
       footer={
         <ButtonRow>
           <Button
@@ -62,7 +62,7 @@ export function WornDetailSheet(props: SheetState & { outfit: WornOutfit }): Rea
       }
     >
       <View style={styles.summary}>
-        <WornTag occasion={occasion} />
+        <PinnedTag occasion={occasion} />
         <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant="sheetTitle">{title}</AppText>
           <View style={styles.dateRow}>
@@ -80,7 +80,7 @@ export function WornDetailSheet(props: SheetState & { outfit: WornOutfit }): Rea
       </View>
       <Field label="Notes">
         <View style={styles.notes}>
-          <Stitching color={colors.fieldOutline} inset={0} borderRadius={RADIUS.card} />
+          <Stitching color={colors.chipOutline} inset={0} borderRadius={RADIUS.card} />
           <AppText variant="paragraph" color={notes ? 'text' : 'textSecondary'} selectable>
             {notes ?? 'No notes for this look.'}
           </AppText>
@@ -103,6 +103,6 @@ const useStyles = createStylesHook((colors) => ({
   texts: { flexGrow: 1, flexShrink: 1, gap: SPACING.sm },
   dateRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   dates: { flex: 1 },
-  star: { width: 32, height: 32 },
-  notes: { padding: SPACING.lg, borderRadius: RADIUS.card, backgroundColor: colors.background },
+  star: { width: 28, height: 28 },
+  notes: { padding: SPACING.lg, borderRadius: RADIUS.card, backgroundColor: colors.surfaceMuted },
 }));

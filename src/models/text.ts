@@ -34,5 +34,7 @@ export function countCharacters(text: string, sanitize: (text: string) => string
 /** Keeps the first `maxLength` graphemes and appends an ellipsis if any were removed. */
 export function truncateText(text: string, maxLength: number): string {
   const graphemes = collectGraphemes(text);
-  return graphemes.length > maxLength ? `${graphemes.slice(0, maxLength).join('')}…` : text;
+  return graphemes.length > maxLength
+    ? `${graphemes.slice(0, maxLength).join('').trimEnd()}…`
+    : text;
 }

@@ -43,7 +43,7 @@ function getTabOptions(name: keyof TabParamList, bottomInset: number): BottomTab
     headerShown: false,
     tabBarAccessibilityLabel: name,
     tabBarLabelPosition: 'below-icon',
-    tabBarStyle: { height: TAB_BAR_HEIGHT + bottomInset, paddingTop: SPACING.xs / 2 },
+    tabBarStyle: { height: TAB_BAR_HEIGHT + bottomInset, paddingTop: SPACING.xs },
     tabBarIcon: ({ focused }) => <TabIcon name={name} isFocused={focused} />,
     tabBarLabel: ({ focused }) => (
       <AppText

@@ -70,7 +70,6 @@ export function AllScreen({ route: { params } }: TabScreenProps<'All'>): ReactEl
     view,
     viewportHeight: listSize.height,
     editingOutfitId,
-    isPinning: editor?.isPinning ?? false,
   });
 
   function openQuickAdd(): void {
@@ -85,8 +84,8 @@ export function AllScreen({ route: { params } }: TabScreenProps<'All'>): ReactEl
         <StatusMessage
           illustration={IMAGES.emptyRail}
           title="Your rail is empty. Add a look."
-          message="Everything you plan waits here, in date order."
-          action={{ label: 'Add a look', onPress: openQuickAdd }}
+          message="Your plans wait here, by date."
+          action={{ label: 'Plan a look', onPress: openQuickAdd }}
         />
       );
     }
@@ -111,13 +110,15 @@ export function AllScreen({ route: { params } }: TabScreenProps<'All'>): ReactEl
     <Screen>
       <ScreenHeader
         title="All looks"
-        subtitle={outfits ? `${formatCount(outfits.length, 'look')} waiting` : 'Your plans'}
+        subtitle={outfits?.length ? `${formatCount(outfits.length, 'look')} waiting` : 'Your plans'}
       >
         {overdueCount > 0 && isScrolledDown && !editor ? (
           <OverdueButton overdueCount={overdueCount} onPress={scrollToTop} />
         ) : null}
       </ScreenHeader>
-      <SearchField query={view.query} onChange={(query) => setView({ query })} />
+      {outfits?.length === 0 ? null : (
+        <SearchField query={view.query} onChange={(query) => setView({ query })} />
+      )}
       <View onLayout={handleListLayout} style={styles.list}>
         <InlineEditorContext value={editor}>{renderContent()}</InlineEditorContext>
       </View>

@@ -2,9 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { RAIL_HEIGHT } from '@/components/artwork/RailBackdrop';
 import { AddButton } from '@/components/common/AddButton';
 import { ContentScrollView } from '@/components/common/ContentScrollView';
 import { IconButton } from '@/components/common/IconButton';
+import { ScaledView } from '@/components/common/ScaledView';
 import { Screen, ScreenHeader } from '@/components/common/Screen';
 import { ReadErrorMessage } from '@/components/common/StatusMessage';
 import { CounterPatch } from '@/components/rack/CounterPatch';
@@ -25,6 +27,10 @@ import type { WeekDay } from '@/models/week';
 
 import type { TabScreenProps } from './TabScreenProps';
 
+/** On a shorter screen the rail shrinks, so that whole tags are in view without scrolling. */
+const SHORT_SCREEN_HEIGHT = 580;
+const SHORT_SCREEN_RAIL_SCALE = 0.85;
+
 export function RackScreen({ navigation }: TabScreenProps<'Rack'>): ReactElement {
   const today = useToday();
   const rack = useQueryStore((state) => state.rack.data);
@@ -35,7 +41,7 @@ export function RackScreen({ navigation }: TabScreenProps<'Rack'>): ReactElement
   const lastCreatedOutfitId = useMotionStore((state) => state.lastCreatedOutfitId);
   const { markOutfitWorn } = useActions();
   const isFocused = useIsFocused();
-  const [{ width }, handleLayout] = useLayoutSize(useWindowDimensions());
+  const [{ width, height }, handleLayout] = useLayoutSize(useWindowDimensions());
 
   async function openDay({
     date,
@@ -73,6 +79,7 @@ export function RackScreen({ navigation }: TabScreenProps<'Rack'>): ReactElement
     );
   }
 
+  const railScale = height < SHORT_SCREEN_HEIGHT ? SHORT_SCREEN_RAIL_SCALE : 1;
   const patchWidth = (width - 2 * GUTTER - SPACING.md) / 2;
   return (
     <Screen onLayout={handleLayout}>
@@ -92,16 +99,18 @@ export function RackScreen({ navigation }: TabScreenProps<'Rack'>): ReactElement
             width={patchWidth}
           />
         </View>
-        <Rail
-          outfits={rack.upcomingOutfits}
-          today={today}
-          width={width}
-          isVisible={isFocused}
-          pinningOutfitIds={pinningOutfitIds}
-          revealedOutfitId={lastCreatedOutfitId}
-          onOpen={(outfit) => openSheet({ type: 'editor', outfit })}
-          onMarkWorn={markOutfitWorn}
-        />
+        <ScaledView scale={railScale} width={width} contentHeight={RAIL_HEIGHT}>
+          <Rail
+            outfits={rack.upcomingOutfits}
+            today={today}
+            width={width / railScale}
+            isVisible={isFocused}
+            pinningOutfitIds={pinningOutfitIds}
+            revealedOutfitId={lastCreatedOutfitId}
+            onOpen={(outfit) => openSheet({ type: 'editor', outfit })}
+            onMarkWorn={markOutfitWorn}
+          />
+        </ScaledView>
         <WeekStrip
           week={rack.week}
           days={rack.weekDays}
@@ -117,8 +126,10 @@ export function RackScreen({ navigation }: TabScreenProps<'Rack'>): ReactElement
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: SPACING.xs },
+  content: { flexGrow: 1, paddingBottom: SPACING.xs },
   patches: {
+    flexGrow: 0.5,
+    alignItems: 'center',
     flexDirection: 'row',
     gap: SPACING.md,
     paddingHorizontal: GUTTER,

@@ -71,9 +71,11 @@ export function WornScreen({ navigation }: TabScreenProps<'Worn'>): ReactElement
     <Screen>
       <ScreenHeader
         title="Style diary"
-        subtitle={outfits ? `${formatCount(outfits.length, 'look')} pinned` : 'What you wore'}
+        subtitle={
+          outfits?.length ? `${formatCount(outfits.length, 'look')} pinned` : 'What you wore'
+        }
       />
-      <SearchField query={query} onChange={setQuery} />
+      {outfits?.length === 0 ? null : <SearchField query={query} onChange={setQuery} />}
       {renderContent()}
     </Screen>
   );

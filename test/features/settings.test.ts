@@ -59,7 +59,7 @@ describe('Delete all data', () => {
 
     await deleteAllData(confirmationText);
 
-    expect(getButton('Delete everything')).toBeDisabled();
+    expect(getButton('Delete all')).toBeDisabled();
     expect(repository.outfits).toHaveLength(1);
   });
 

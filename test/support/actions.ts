@@ -137,5 +137,5 @@ export async function deleteAllData(confirmationText = 'DELETE') {
   await pressButton('Settings');
   await pressButton('Delete all data');
   await typeText('Type DELETE to confirm', confirmationText);
-  await pressButton('Delete everything');
+  await pressButton('Delete all');
 }

@@ -21,7 +21,7 @@ export interface TagShape {
 }
 
 export const HANGER_TAG: TagShape = { width: 102, height: 158, toothCount: 12, detailScale: 1 };
-export const DETAIL_TAG: TagShape = { width: 92, height: 124, toothCount: 11, detailScale: 1 };
+export const DETAIL_TAG: TagShape = { width: 104, height: 138, toothCount: 12, detailScale: 1 };
 export const SWATCH_TAG: TagShape = { width: 36, height: 48, toothCount: 6, detailScale: 0.62 };
 
 /** The distance from the top of the tag to the center of its eyelet, at `detailScale` 1. */

@@ -20,7 +20,7 @@ export const PADDED_BAR =
   'M0 34C17 34 34 41 48.5 50C57.5 56 52 69.5 41.5 66C28 61 15 56.5 0 56.5C-15 56.5-28 61-41.5 66C-52 69.5-57.5 56-48.5 50C-34 41-17 34 0 34Z';
 
 /** Distances from the center. The uneven spacing makes the satin look gathered by hand. */
-const GATHER_OFFSETS = [8.5, 15, 22.5, 29, 36, 42, 47];
+const GATHER_OFFSETS = [10, 18, 27, 35, 43];
 
 type Point = [x: number, y: number];
 
@@ -66,8 +66,8 @@ function SatinBar({ satin }: { satin: Satin }): ReactElement {
           width={5}
           blur={2}
         />
-        <Stroke path={CREASES} color={satin.shade} width={2.6} opacity={0.42} blur={1.1} />
-        <Stroke path={CREASES + PUCKERS} color={satin.shade} width={0.55} opacity={0.7} />
+        <Stroke path={CREASES} color={satin.shade} width={2.6} opacity={0.34} blur={1.4} />
+        <Stroke path={CREASES + PUCKERS} color={satin.shade} width={0.55} opacity={0.5} />
         <Stroke path={HIGHLIGHTS} color={PALETTE.highlight} width={1.7} opacity={0.8} blur={0.75} />
       </Group>
     </>

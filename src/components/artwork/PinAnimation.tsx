@@ -23,7 +23,7 @@ import { Glow, Sparkle } from './Sparkle';
 import type { SparkleProps } from './Sparkle';
 
 const CANVAS_RADIUS = 80;
-const PIN_ANGLE = -26;
+export const PIN_ANGLE = -26;
 const NEEDLE_OPEN_ANGLE = 24;
 const SLIDE_DISTANCE = 34;
 

@@ -64,11 +64,18 @@ export function Velvet({ bounds }: WeaveProps): ReactElement {
         bounds={bounds}
         color={VELVET_PILE.highlight}
         frequency={[0.06, 0.035]}
-        gain={0.62}
+        gain={0.2}
         seed={9}
       />
-      <NoiseTexture bounds={bounds} color={shade} frequency={[0.05, 0.03]} gain={0.7} seed={3} />
+      <NoiseTexture bounds={bounds} color={shade} frequency={[0.05, 0.03]} gain={0.24} seed={3} />
       <NoiseTexture bounds={bounds} color={shade} frequency={[1.5, 1.5]} gain={0.45} />
+      <NoiseTexture
+        bounds={bounds}
+        color={VELVET_PILE.highlight}
+        frequency={[1.3, 1.3]}
+        gain={0.3}
+        seed={5}
+      />
     </>
   );
 }

@@ -7,6 +7,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { FADE_DURATION_MS } from '@/constants/durations';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useEasedValue } from '@/hooks/presentation/useEasedValue';
+import { useTheme } from '@/hooks/presentation/useTheme';
 
 import { ButtonRow } from './Button';
 import { ContentScrollView } from './ContentScrollView';
@@ -18,12 +19,14 @@ interface AppDialogProps {
   /** Called by the scrim, Back and the escape gesture. */
   onDismiss: () => void;
   buttons: ReactNode;
+  isWide?: boolean;
   scrollAnchor?: ScrollAnchor;
   children: ReactNode;
 }
 
 export function AppDialog(props: AppDialogProps): ReactElement {
-  const { title, onDismiss, buttons, scrollAnchor, children } = props;
+  const { title, onDismiss, buttons, isWide, scrollAnchor, children } = props;
+  const { colors } = useTheme();
   const opacity = useEasedValue(0, 1, FADE_DURATION_MS);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
@@ -31,13 +34,17 @@ export function AppDialog(props: AppDialogProps): ReactElement {
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {/* Dialog is positioned absolutely, so it needs a parent inside the keyboard padding. */}
         <View style={styles.fill}>
-          <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
+          <Dialog
+            visible
+            onDismiss={onDismiss}
+            style={[styles.dialog, { borderColor: colors.divider }, isWide && styles.wideDialog]}
+          >
             <ContentScrollView
               anchor={scrollAnchor}
               style={styles.scrollView}
               contentContainerStyle={styles.content}
             >
-              <ModalTitle>{title}</ModalTitle>
+              <ModalTitle preset="dialog">{title}</ModalTitle>
               {children}
             </ContentScrollView>
             <View style={styles.buttons}>
@@ -56,10 +63,11 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   dialog: {
     flexShrink: 1,
-    marginHorizontal: SPACING.lg,
+    borderWidth: 1,
     marginVertical: SPACING.sm,
     borderRadius: RADIUS.sheet,
   },
+  wideDialog: { marginHorizontal: SPACING.md },
   // Dialog adds a top margin to its first child.
   scrollView: { marginTop: DIALOG_PADDING },
   content: { gap: SPACING.sm, paddingHorizontal: DIALOG_PADDING },

@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
   quiet: { minHeight: MIN_TOUCH_SIZE },
   label: { flexShrink: 1, textAlign: 'center' },
   pin: { width: 31, height: 24 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm + 2 },
 });

@@ -4,6 +4,7 @@ import type { StyleProp, TextStyle, ViewStyle } from 'react-native';
 import { Chip } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
+import type { ColorName } from '@/constants/theme';
 import { MAX_FONT_SCALE, TEXT_STYLES } from '@/constants/typography';
 import { useTheme } from '@/hooks/presentation/useTheme';
 
@@ -14,6 +15,7 @@ interface ChoiceChipProps {
   /** Defaults to `label`. */
   accessibilityLabel?: string;
   icon?: IconName;
+  iconColor?: ColorName;
   isSelected?: boolean;
   maxScale?: keyof typeof MAX_FONT_SCALE;
   style?: StyleProp<ViewStyle>;
@@ -28,6 +30,10 @@ export function ChoiceChip(props: ChoiceChipProps): ReactElement {
     <Chip
       mode="outlined"
       icon={icon}
+      // Paper colors a chip's icon with its theme's primary color.
+      theme={{
+        colors: { primary: colors[props.iconColor ?? (isSelected ? 'onTint' : 'textSecondary')] },
+      }}
       selected={isSelected}
       showSelectedCheck={false}
       accessibilityLabel={accessibilityLabel}

@@ -5,24 +5,24 @@ import { useInitialFocus } from '@/hooks/presentation/useInitialFocus';
 
 import { AppText } from './AppText';
 
+// A sheet's header is fixed, so its title is capped to leave room for the content.
+const PRESETS = {
+  dialog: { variant: 'sheetTitle' },
+  sheet: { variant: 'sheetTitle', maxScale: 'compact', numberOfLines: 1 },
+  subtle: { variant: 'label', color: 'textSecondary', maxScale: 'compact' },
+} as const;
+
 interface ModalTitleProps {
+  preset: keyof typeof PRESETS;
   children: string;
-  /** For a sheet's fixed header, which must leave room for the content. */
-  isCompact?: boolean;
 }
 
 /** The heading of a sheet or dialog. It takes screen-reader focus when the modal opens. */
-export function ModalTitle({ children, isCompact }: ModalTitleProps): ReactElement {
+export function ModalTitle({ preset, children }: ModalTitleProps): ReactElement {
   const viewRef = useInitialFocus();
   return (
     <View ref={viewRef} accessible role="heading" style={styles.container}>
-      <AppText
-        variant="sheetTitle"
-        numberOfLines={isCompact ? 1 : undefined}
-        maxScale={isCompact ? 'compact' : 'default'}
-      >
-        {children}
-      </AppText>
+      <AppText {...PRESETS[preset]}>{children}</AppText>
     </View>
   );
 }

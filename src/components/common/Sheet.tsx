@@ -23,14 +23,14 @@ const CLOSE_DRAG_VELOCITY = 900;
 
 interface SheetProps {
   isClosing: boolean;
-  /** The panel ignores touches. */
-  isInert?: boolean;
   /** Receives every way of closing: the scrim, dragging down, Back and the escape gesture. */
   onRequestClose: () => void;
   /** Stays in view and is the drag handle. */
   header: ReactNode;
   /** Stays in view above the keyboard. */
   footer?: ReactNode;
+  /** Covers the whole panel. */
+  overlay?: ReactNode;
   scrollAnchor?: ScrollAnchor;
   background?: 'surface' | 'background';
   children: ReactNode;
@@ -86,7 +86,7 @@ export function Sheet(props: SheetProps): ReactElement {
           style={[
             styles.panel,
             { backgroundColor: colors[background], paddingBottom: insets.bottom },
-            (isClosing || props.isInert) && styles.inert,
+            isClosing && styles.inert,
             panelStyle,
           ]}
         >
@@ -100,6 +100,7 @@ export function Sheet(props: SheetProps): ReactElement {
             {children}
           </ContentScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {props.overlay}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>
@@ -112,8 +113,7 @@ const useStyles = createStylesHook((colors) => ({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
-  // The pin animation overflows the header, above the content.
-  header: { zIndex: 1, paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
+  header: { paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
   grabber: {
     alignSelf: 'center',
     width: 44,

@@ -10,17 +10,20 @@ import { ModalTitle } from './ModalTitle';
 interface SheetHeaderProps {
   title: string;
   caption?: string;
+  /** For a sheet whose content has its own headline. */
+  isSubtle?: boolean;
   onClose: () => void;
   /** Shown at the leading edge. */
   children?: ReactNode;
 }
 
-export function SheetHeader({ title, caption, onClose, children }: SheetHeaderProps): ReactElement {
+export function SheetHeader(props: SheetHeaderProps): ReactElement {
+  const { title, caption, isSubtle, onClose, children } = props;
   return (
     <View style={styles.header}>
       {children}
       <View style={styles.titles}>
-        <ModalTitle isCompact>{title}</ModalTitle>
+        <ModalTitle preset={isSubtle ? 'subtle' : 'sheet'}>{title}</ModalTitle>
         {caption ? (
           <AppText variant="caption" color="textSecondary" maxScale="compact">
             {caption}

@@ -18,6 +18,7 @@ export function DatePickerDialog({
   return (
     <AppDialog
       title="Choose a date"
+      isWide
       onDismiss={onDismiss}
       buttons={
         <>

@@ -4,9 +4,10 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { AppText } from '@/components/common/AppText';
 import { ChoiceChip } from '@/components/common/ChoiceChip';
 import { Icon } from '@/components/common/Icon';
-import { GUTTER, MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
+import { GUTTER, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { MAX_FONT_SCALE, TEXT_STYLES } from '@/constants/typography';
 import { useAnnouncement } from '@/hooks/presentation/useAnnouncement';
+import { useTheme } from '@/hooks/presentation/useTheme';
 import type { CalendarDate } from '@/models/calendarDate';
 import { formatCount, formatShortDate } from '@/models/labels';
 import type { OutfitSuggestion } from '@/models/suggestions';
@@ -25,6 +26,7 @@ interface SuggestionRowProps {
 /** "Wear again". Its height does not depend on its content, so the sheet never jumps. */
 export function SuggestionRow(props: SuggestionRowProps): ReactElement {
   const { suggestions, appliedSuggestion, isTitleEmpty, today, onSelect } = props;
+  const { colors } = useTheme();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.default);
   const minHeight =
     MIN_TOUCH_SIZE + CHIP_BORDERS_HEIGHT + TEXT_STYLES.label.lineHeight * (fontScale - 1);
@@ -60,7 +62,10 @@ export function SuggestionRow(props: SuggestionRowProps): ReactElement {
           label={suggestion.title}
           accessibilityLabel={`Wear again: ${suggestion.title}`}
           onPress={() => onSelect(suggestion)}
-          style={styles.chip}
+          style={[
+            styles.chip,
+            { backgroundColor: colors.surfaceMuted, borderColor: colors.surfaceMuted },
+          ]}
         />
       ))}
       {suggestions?.length === 0 ? (
@@ -75,6 +80,6 @@ export function SuggestionRow(props: SuggestionRowProps): ReactElement {
 const styles = StyleSheet.create({
   row: { marginTop: SPACING.sm, marginHorizontal: -GUTTER },
   items: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingHorizontal: GUTTER },
-  chip: { maxWidth: 240 },
+  chip: { maxWidth: 240, borderRadius: RADIUS.card },
   history: { flex: 1 },
 });

@@ -9,6 +9,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { AUTOSAVE_CAPTION, EditorActions } from '@/components/outfit-form/EditorActions';
 import type { OutfitEditorController } from '@/components/outfit-form/EditorActions';
 import { OutfitForm } from '@/components/outfit-form/OutfitForm';
+import { PinOverlay } from '@/components/outfit-form/PinOverlay';
 import { SPACING } from '@/constants/layout';
 import { createStylesHook } from '@/hooks/presentation/useTheme';
 
@@ -29,15 +30,15 @@ export function EditorRow(): ReactElement | null {
 
   const { title, form, isPinning, isClosing } = editor;
   return (
-    <View style={[rowStyles.container, (isPinning || isClosing) && styles.inert]}>
+    <View style={[rowStyles.container, isClosing && styles.inert]}>
       <View style={[rowStyles.card, styles.card]}>
         <Touchable
           accessibilityLabel={`${title}, ${form.draft.occasion}, editing`}
           aria-expanded
           onPress={editor.requestClose}
-          style={[rowStyles.content, styles.header]}
+          style={rowStyles.content}
         >
-          <OccasionSwatch occasion={form.draft.occasion} isPinning={isPinning} />
+          <OccasionSwatch occasion={form.draft.occasion} />
           <View style={styles.titles}>
             <AppText variant="rowTitle">{title}</AppText>
             <AppText variant="caption" color="textSecondary">
@@ -52,6 +53,7 @@ export function EditorRow(): ReactElement | null {
             <EditorActions editor={editor} />
           </View>
         </Collapsible>
+        {isPinning ? <PinOverlay occasion={form.draft.occasion} /> : null}
       </View>
     </View>
   );
@@ -60,7 +62,6 @@ export function EditorRow(): ReactElement | null {
 const useStyles = createStylesHook((colors) => ({
   inert: { pointerEvents: 'none' },
   card: { borderColor: colors.chipOutline, boxShadow: `0 4px 14px -4px ${colors.shadow}` },
-  header: { zIndex: 1 },
   titles: { flex: 1, gap: 2 },
   body: { gap: SPACING.lg, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
 }));

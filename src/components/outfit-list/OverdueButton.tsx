@@ -14,6 +14,7 @@ export function OverdueButton({ overdueCount, onPress }: OverdueButtonProps): Re
   return (
     <ChoiceChip
       icon="arrow-up"
+      iconColor="onTint"
       maxScale="compact"
       label={`${formatNumber(overdueCount)} overdue`}
       onPress={onPress}

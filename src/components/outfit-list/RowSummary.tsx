@@ -11,7 +11,9 @@ import { OccasionLabel } from './OccasionLabel';
 export function RowSummary({ outfit }: { outfit: Outfit }): ReactElement {
   return (
     <View style={styles.summary}>
-      <AppText variant="rowTitle">{outfit.title}</AppText>
+      <AppText variant="rowTitle" style={styles.title}>
+        {outfit.title}
+      </AppText>
       <View style={styles.details}>
         <OccasionLabel occasion={outfit.occasion} />
         {outfit.notes ? (
@@ -26,6 +28,8 @@ export function RowSummary({ outfit }: { outfit: Outfit }): ReactElement {
 
 const styles = StyleSheet.create({
   summary: { flex: 1, gap: SPACING.xs },
+  // A right-to-left title would otherwise align to the other edge.
+  title: { textAlign: 'left' },
   details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   notes: { flex: 1 },
 });

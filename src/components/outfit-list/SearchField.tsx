@@ -51,7 +51,7 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: GUTTER,
-    marginBottom: SPACING.xs,
+    marginBottom: SPACING.xs + 2,
     paddingLeft: SPACING.md,
     borderRadius: RADIUS.search,
     borderColor: colors.chipOutline,

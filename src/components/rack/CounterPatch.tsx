@@ -34,9 +34,9 @@ const SIZES = {
   },
   compact: {
     height: 68,
-    paddingLeft: 17,
+    paddingLeft: 16,
     countVariant: 'sheetTitle',
-    labelVariant: 'captionStrong',
+    labelVariant: 'caption',
     emblemScale: 0.68,
   },
 } as const;
@@ -77,7 +77,7 @@ const PatchDrawing = memo(function PatchDrawing(props: PatchDrawingProps): React
     <ArtworkCanvas bounds={insetBounds(bounds, -SHADOW_MARGIN)}>
       <FabricPatch material={material} bounds={bounds} />
       {hasEmblem ? (
-        <Placement x={width - 42 * emblemScale - 2} y={38 * emblemScale} scale={emblemScale}>
+        <Placement x={width - 38 * emblemScale - 7} y={38 * emblemScale} scale={emblemScale}>
           {EMBLEMS[material]}
         </Placement>
       ) : null}

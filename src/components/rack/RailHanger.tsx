@@ -33,6 +33,11 @@ const TAG_Y = POLE_RADIUS + TAG_TOP;
 const CANVAS_BOUNDS = { x: -14, y: -6, width: WIDTH + 32, height: TAG_Y + HANGER_TAG.height + 34 };
 const LIFT_DISTANCE = 34;
 
+/** A small tilt in degrees, constant for an outfit, so the tags do not hang in perfect parallel. */
+function getRestingAngle({ createdAt }: Outfit): number {
+  return ((createdAt % 3) - 1) * 0.45;
+}
+
 // Memoized, because each render of a canvas redraws it. Motion transforms the view instead.
 const HangerDrawing = memo(function HangerDrawing({
   occasion,
@@ -75,6 +80,7 @@ export function RailHanger(props: RailHangerProps): ReactElement {
   const { x, liftProgress } = useHangerPosition(phase, hookX);
   const landingDelayMs = phase === 'added' ? LANDING_DELAY_MS : 0;
   const angle = useHangerSwing({ index, isRailVisible, landingDelayMs, scrollOffset });
+  const restingAngle = getRestingAngle(outfit);
   const pressProgress = useSharedValue(0);
 
   const longPressGesture = Gesture.LongPress()
@@ -94,7 +100,7 @@ export function RailHanger(props: RailHangerProps): ReactElement {
     transform: [
       { translateX: x.get() },
       { translateY: 1.5 * pressProgress.get() - LIFT_DISTANCE * liftProgress.get() },
-      { rotate: `${angle.get() + 1.2 * pressProgress.get()}deg` },
+      { rotate: `${restingAngle + angle.get() + 1.2 * pressProgress.get()}deg` },
       { scaleY: 1 + 0.025 * pressProgress.get() },
     ],
   }));

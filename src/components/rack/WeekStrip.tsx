@@ -7,7 +7,7 @@ import { Icon } from '@/components/common/Icon';
 import { OccasionMarker } from '@/components/common/OccasionMarker';
 import { Touchable } from '@/components/common/Touchable';
 import { GUTTER, MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
-import { createStylesHook } from '@/hooks/presentation/useTheme';
+import { createStylesHook, useTheme } from '@/hooks/presentation/useTheme';
 import { formatDate } from '@/models/calendarDate';
 import type { CalendarDate, DateRange } from '@/models/calendarDate';
 import { formatDateRange, formatLongDate } from '@/models/labels';
@@ -37,6 +37,7 @@ function describeDay({ date, plannedOutfits, wornOutfits }: WeekDay, isToday: bo
 }
 
 function DayMarkers({ day: { plannedOutfits, wornOutfits } }: { day: WeekDay }): ReactElement {
+  const { colors } = useTheme();
   // A day with both kinds keeps one marker for a star.
   const tagCount = MAX_MARKER_COUNT - Math.min(1, wornOutfits.length);
   const outfits = [...plannedOutfits.slice(0, tagCount), ...wornOutfits].slice(0, MAX_MARKER_COUNT);
@@ -48,7 +49,7 @@ function DayMarkers({ day: { plannedOutfits, wornOutfits } }: { day: WeekDay }):
           {status === 'worn' ? (
             <Icon name="star" size={outfits.length < MAX_MARKER_COUNT ? 14 : 11} color="gold" />
           ) : (
-            <OccasionMarker occasion={occasion} />
+            <OccasionMarker color={colors[occasion]} />
           )}
         </View>
       ))}
@@ -71,7 +72,7 @@ export function WeekStrip({ week, days, today, width, onDayPress }: WeekStripPro
   const edgePadding = Math.min(GUTTER - CELL_MARGIN, (width - DAYS_PER_WEEK * MIN_TOUCH_SIZE) / 2);
   const cellWidth = (width - 2 * edgePadding) / DAYS_PER_WEEK - 2 * CELL_MARGIN;
   return (
-    <View>
+    <View style={styles.strip}>
       <View style={styles.header}>
         <AppText variant="heading" role="heading">
           This week
@@ -126,6 +127,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingTop: SPACING.md,
     paddingBottom: SPACING.sm,
   },
+  strip: { flexGrow: 1, justifyContent: 'center' },
   days: { flexDirection: 'row' },
   cell: {
     ...getCardStyle(colors),

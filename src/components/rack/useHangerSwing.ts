@@ -14,7 +14,7 @@ import useLatestCallback from 'use-latest-callback';
 import { SWING_HALF_PERIOD_MS, SWING_PHASE_STEP_MS } from '@/constants/durations';
 import { useReduceMotion } from '@/hooks/presentation/useReduceMotion';
 
-const MAX_SWING_DEGREES = 4;
+const MAX_SWING_DEGREES = 3.5;
 const APPEAR_SWING_DEGREES = 2;
 const DEGREES_PER_SCROLLED_POINT = 0.3;
 /** The angle at each later extreme, as a fraction of the first. */
