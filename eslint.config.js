@@ -9,7 +9,7 @@ const ALLOWED_IMPORTS = {
   stores: ['services', 'models', 'constants'],
   components: ['models', 'constants', 'hooks/presentation'],
   'hooks/presentation': ['constants'],
-  hooks: ['stores', 'services', 'models', 'constants', 'components'],
+  hooks: ['stores', 'services', 'models', 'constants'],
   modals: ['hooks', 'stores', 'models', 'constants', 'components'],
   screens: ['hooks', 'models', 'constants', 'components'],
   navigation: ['screens', 'hooks', 'constants', 'components'],

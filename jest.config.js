@@ -20,7 +20,7 @@ function createProject(platform) {
       '^@assets/(.*)$': '<rootDir>/assets/$1',
     },
     testEnvironment: '<rootDir>/test/support/environment.js',
-    testMatch: ['<rootDir>/{src,test,dev,plugins}/**/*.test.ts?(x)'],
+    testMatch: ['<rootDir>/{src,test}/**/*.test.ts?(x)'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,

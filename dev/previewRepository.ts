@@ -18,7 +18,7 @@ const SEEDS = new Map([
 /**
  * Opens the real SQLite repository as the URL's `parameters` direct. `seed` fills a throwaway
  * database. `fail=migration` fails the first open, `fail=write` every write, and `fail=read` every
- * read of Rack and the lists.
+ * read of the lists.
  */
 export function createPreviewRepositoryOpener(
   parameters: URLSearchParams,
@@ -44,7 +44,6 @@ export function createPreviewRepositoryOpener(
     if (failure !== 'read') return repository;
     return {
       ...repository,
-      getWeekCounts: rejectOperation,
       getPlannedOutfits: rejectOperation,
       getWornOutfits: rejectOperation,
     };

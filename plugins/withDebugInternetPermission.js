@@ -7,7 +7,11 @@ const PERMISSION = 'android.permission.INTERNET';
 
 async function addInternetPermission(manifestPath) {
   const androidManifest = await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath);
-  AndroidConfig.Permissions.ensurePermission(androidManifest, PERMISSION);
+  const { manifest } = androidManifest;
+  manifest['uses-permission'] = [
+    ...manifest['uses-permission'].filter(({ $ }) => $['android:name'] !== PERMISSION),
+    { $: { 'android:name': PERMISSION, 'tools:node': 'replace' } },
+  ];
   await AndroidConfig.Manifest.writeAndroidManifestAsync(manifestPath, androidManifest);
 }
 

@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { ReduceMotionContext } from '@/hooks/presentation/useReduceMotion';
 import { useClockSynchronization } from '@/hooks/useClockSynchronization';
 import { useReduceMotionPreference } from '@/hooks/useReduceMotionPreference';
-import { useModalStore } from '@/hooks/useStores';
+import { useModalStore, useQueryStore } from '@/hooks/useStores';
 import { DialogHost } from '@/modals/DialogHost';
 import type { DialogHostProps } from '@/modals/DialogHost';
 import { SheetHost } from '@/modals/SheetHost';
@@ -19,6 +19,7 @@ export function AppShell({ DatePicker }: DialogHostProps): ReactElement {
   const hasSheet = useModalStore((state) => state.sheet !== null);
   const isSheetClosing = useModalStore((state) => state.isSheetClosing);
   const hasDialog = useModalStore((state) => state.dialog !== null);
+  const resetCount = useQueryStore((state) => state.resetCount);
   const hasModal = hasSheet || hasDialog;
 
   useEffect(() => Keyboard.dismiss(), [hasSheet, isSheetClosing, hasDialog]);
@@ -26,7 +27,7 @@ export function AppShell({ DatePicker }: DialogHostProps): ReactElement {
   return (
     <ReduceMotionContext value={isMotionReduced}>
       <View collapsable={false} aria-hidden={hasModal} style={styles.tabs}>
-        <TabNavigator />
+        <TabNavigator key={resetCount} />
       </View>
       <View collapsable={false} accessibilityViewIsModal={hasModal} style={styles.overlay}>
         <View collapsable={false} aria-hidden={hasDialog} style={styles.overlay}>

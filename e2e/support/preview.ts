@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 
 /** A Thursday morning. */
-export const START_TIME = new Date('2027-01-14T08:00:00Z');
+const START_TIME = new Date('2027-01-14T08:00:00Z');
 
-const QUIET_PERIOD_MS = 500;
+const IDLE_TIMEOUT_MS = 500;
 
 export function getButton(page, name) {
   return page.getByRole('button', { name, exact: typeof name === 'string' });
@@ -23,21 +23,21 @@ export async function openPreview(page, query = '') {
   await expect(page.getByRole('heading').first()).toBeVisible();
 }
 
-/** Waits until the page has not changed for `QUIET_PERIOD_MS`. */
+/** Waits until the page has not changed for `IDLE_TIMEOUT_MS`. */
 function waitForStablePage(page) {
   return page.evaluate(
-    (quietPeriodMs) =>
+    (idleTimeoutMs) =>
       new Promise((resolve) => {
         let timer;
         const observer = new MutationObserver(restartTimer);
         function restartTimer() {
           clearTimeout(timer);
-          timer = setTimeout(() => resolve(observer.disconnect()), quietPeriodMs);
+          timer = setTimeout(() => resolve(observer.disconnect()), idleTimeoutMs);
         }
         observer.observe(document, { subtree: true, attributes: true, childList: true });
         restartTimer();
       }),
-    QUIET_PERIOD_MS,
+    IDLE_TIMEOUT_MS,
   );
 }
 
@@ -55,7 +55,7 @@ export async function addOutfit(page, title, occasion = 'Casual') {
   await expect(getField(page, 'Title')).toBeHidden();
 }
 
-/** Puts a finger on the center of `locator`, and returns functions that move and lift it. */
+/** Starts a touch at the center of `locator`, and returns functions that move and end it. */
 export async function startTouch(page, locator) {
   await locator.tap({ trial: true });
   const { x, y, width, height } = await locator.boundingBox();
@@ -85,7 +85,7 @@ export function swipeLeft(page, locator) {
   return dragElement(page, locator, -150, 0);
 }
 
-/** Holds a finger on a hanger until the pin appears. */
+/** Touches a hanger until the pin appears. */
 export async function longPressHanger(page, locator) {
   const { endTouch } = await startTouch(page, locator);
   await page.getByTestId('pin-animation').waitFor({ state: 'attached' });

@@ -60,7 +60,9 @@ test('a keystroke in the editor renders no other row', async ({ page }) => {
   expect(await currentProps.evaluate((first, second) => first === second, initialProps)).toBe(true);
 });
 
-test('once the rail has settled, the app requests no frame and draws nothing', async ({ page }) => {
+test("once the rail has settled, nothing is drawn, and only Skia's web views request frames", async ({
+  page,
+}) => {
   await openPreview(page, 'seed=large');
   await page.waitForTimeout(2 * SETTLE_TIMEOUT_MS);
 

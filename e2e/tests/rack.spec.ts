@@ -1,14 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import {
-  addOutfit,
-  dragElement,
-  getButton,
-  getField,
-  longPressHanger,
-  openPreview,
-  openTab,
-} from '../support/preview';
+import { addOutfit, dragElement, getButton, getField, longPressHanger, openPreview, openTab } from '../support/preview';
 
 test('an outfit is planned, pinned by a long press, and intact after a reload', async ({
   page,
@@ -84,4 +76,35 @@ test("a day's planned outfit is brought into view in All", async ({ page }) => {
     ratio: 1,
   });
   await expect(getButton(page, 'Blue blazer, Work, Today')).not.toBeInViewport();
+});
+
+test("a scrolled rail returns to today's hanger at midnight", async ({ page }) => {
+  await openPreview(page, 'seed=sample');
+  await dragElement(page, getButton(page, /^Breton top and jeans,/), -280, 0);
+
+  await page.clock.fastForward('16:00:00');
+
+  await expect(getButton(page, 'Black slip dress, Evening, Today')).toBeInViewport({ ratio: 1 });
+});
+
+test('a double tap on Mark worn leaves the future-date prompt open', async ({ page }) => {
+  await openPreview(page, 'seed=sample');
+  await getButton(page, /^Black slip dress,/).tap();
+
+  await getButton(page, 'Mark worn').dblclick({ delay: 20 });
+  await page.waitForTimeout(1_000);
+
+  await expect(getButton(page, 'Wear it today')).toBeVisible();
+});
+
+test('holding a hanger with a mouse does not open its editor too', async ({ page }) => {
+  await openPreview(page, 'seed=sample');
+  await getButton(page, /^Black slip dress,/).hover();
+
+  await page.mouse.down();
+  await getButton(page, 'Not yet').waitFor();
+  await page.mouse.up();
+  await getButton(page, 'Not yet').click();
+
+  await expect(getButton(page, 'Add outfit')).toBeVisible();
 });

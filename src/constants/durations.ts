@@ -8,6 +8,7 @@ export const PIN_DURATION_MS = 800;
 export const PIN_SLIDE_END_MS = 250;
 export const PIN_CLASP_END_MS = 400;
 
+export const DOUBLE_TAP_TIMEOUT_MS = 400;
 export const LONG_PRESS_DURATION_MS = 450;
 export const PRESS_RELEASE_DURATION_MS = 160;
 export const SHEET_DURATION_MS = 260;

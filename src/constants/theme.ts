@@ -26,6 +26,8 @@ const LIGHT_COLORS = {
   onSnackbar: '#FFFFFF',
   snackbarAction: '#FF9AA2',
   snackbarGold: '#F3D67F',
+  /** The caret on iOS, and the highlight of selected text. */
+  selection: '#D4313E99',
   scrim: '#1A0C0E80',
   shadow: '#4A10182E',
   /** Occasion colors for markers and stitching drawn directly on a surface. */
@@ -60,6 +62,7 @@ const DARK_COLORS: ThemeColors = {
   wine: '#98262F',
   gold: PALETTE.gold,
   snackbar: '#453A3C',
+  selection: '#FF7A8499',
   scrim: '#000000A6',
   shadow: '#00000080',
   Casual: '#7FB0E0',

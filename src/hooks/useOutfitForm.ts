@@ -2,9 +2,8 @@ import { useFormik } from 'formik';
 import { useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import type { ScrollAnchor } from '@/components/common/ContentScrollView';
-import type { OutfitFormController, TextFieldName } from '@/components/outfit-form/OutfitForm';
 import type { CalendarDate } from '@/models/calendarDate';
+import type { OutfitFormController, TextFieldName } from '@/models/formControllers';
 import { validateDraft } from '@/models/outfitDraft';
 import type { OutfitDraft } from '@/models/outfitDraft';
 
@@ -17,11 +16,9 @@ interface OutfitFormOptions {
   isAutosaveEnabled: boolean;
 }
 
-export interface OutfitForm extends OutfitFormController {
+interface OutfitForm extends OutfitFormController {
   isTouched: boolean;
   canSubmit: boolean;
-  /** The end of the form that holds the focused field. */
-  scrollAnchor: ScrollAnchor | undefined;
   /** Calls `onSave` if the draft is valid. */
   submitDraft(): Promise<unknown>;
   resetDraft(draft: OutfitDraft): void;

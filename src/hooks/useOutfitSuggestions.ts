@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import type { OutfitFormController } from '@/components/outfit-form/OutfitForm';
+import type { OutfitFormController } from '@/models/formControllers';
 import { getOutfitSuggestions } from '@/models/suggestions';
 import type { OutfitSuggestion } from '@/models/suggestions';
 

@@ -1,12 +1,11 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef } from 'react';
 import type { RefObject } from 'react';
 import { useWindowDimensions } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import type { OutfitListRef } from '@/components/outfit-list/OutfitList';
-import { ROW_HEIGHT, SECTION_HEADER_HEIGHT } from '@/components/outfit-list/rowStyles';
 import { FADE_DURATION_MS, ROW_EXPAND_DURATION_MS } from '@/constants/durations';
-import { SPACING } from '@/constants/layout';
+import { ROW_HEIGHT, SECTION_HEADER_HEIGHT, SPACING } from '@/constants/layout';
 import type { CalendarDate } from '@/models/calendarDate';
 import { findSectionIndex } from '@/models/listItems';
 import type { ListItem } from '@/models/listItems';
@@ -16,7 +15,7 @@ import { useReduceMotion } from './presentation/useReduceMotion';
 import { useToday } from './useStores';
 
 /** What the list shows. Each new object scrolls the list to its start position. */
-export interface PlannedListView {
+export interface ListRequest {
   query: string;
   /** The section to start at. It defaults to today, if overdue rows would hide it. */
   date?: CalendarDate;
@@ -25,51 +24,49 @@ export interface PlannedListView {
 interface PlannedListScrollOptions {
   items: ListItem<Outfit>[];
   overdueCount: number;
-  view: PlannedListView;
+  listRequest: ListRequest;
   viewportHeight: number;
-  editingOutfitId: string | undefined;
+  /** The index of the expanded row in `items`, or -1. */
+  editorIndex: number;
 }
 
 interface PlannedListScroll {
-  listRef: RefObject<OutfitListRef<Outfit> | null>;
+  listRef: RefObject<FlashListRef<ListItem<Outfit>> | null>;
   startIndex: number;
   scrollToTop: () => void;
 }
 
 export function usePlannedListScroll(options: PlannedListScrollOptions): PlannedListScroll {
-  const { items, overdueCount, view, viewportHeight, editingOutfitId } = options;
+  const { items, overdueCount, listRequest, viewportHeight, editorIndex } = options;
   const today = useToday();
   const isAnimated = !useReduceMotion();
   const { fontScale } = useWindowDimensions();
-  const listRef = useRef<OutfitListRef<Outfit>>(null);
+  const listRef = useRef<FlashListRef<ListItem<Outfit>>>(null);
 
   const startIndex = useMemo(() => {
-    if (view.query.trim() !== '') return 0;
-    const sectionIndex = Math.max(0, findSectionIndex(items, view.date ?? today));
+    if (listRequest.query.trim() !== '') return 0;
+    const sectionIndex = Math.max(0, findSectionIndex(items, listRequest.date ?? today));
     const headerCount = sectionIndex - overdueCount;
     // The estimated bottom edge of today's first row.
     const rowBottom = (headerCount + 1) * SECTION_HEADER_HEIGHT + (overdueCount + 1) * ROW_HEIGHT;
-    return view.date || rowBottom * fontScale > viewportHeight ? sectionIndex : 0;
-  }, [items, overdueCount, view, today, fontScale, viewportHeight]);
-
-  const editorIndex = useMemo(
-    () => (editingOutfitId ? items.findIndex(({ id }) => id === editingOutfitId) : -1),
-    [items, editingOutfitId],
-  );
+    return listRequest.date || rowBottom * fontScale > viewportHeight ? sectionIndex : 0;
+  }, [items, overdueCount, listRequest, today, fontScale, viewportHeight]);
 
   const scrollToStart = useLatestCallback(() => {
     if (editorIndex !== -1) return;
     if (startIndex === 0) listRef.current?.scrollToOffset({ offset: 0, animated: false });
     else void listRef.current?.scrollToIndex({ index: startIndex, animated: false });
   });
-  useEffect(scrollToStart, [view, scrollToStart]);
+  useEffect(scrollToStart, [listRequest, scrollToStart]);
 
   const scrollToEditor = useLatestCallback((animated: boolean) => {
     // The date header stays in view only if the whole editor fits under it.
-    const spareHeight = viewportHeight - (listRef.current?.getLayout(editorIndex)?.height ?? 0);
-    const viewOffset = spareHeight < SECTION_HEADER_HEIGHT ? -SPACING.xs : -SECTION_HEADER_HEIGHT;
+    const remainingHeight = viewportHeight - (listRef.current?.getLayout(editorIndex)?.height ?? 0);
+    const viewOffset =
+      remainingHeight < SECTION_HEADER_HEIGHT ? -SPACING.xs : -SECTION_HEADER_HEIGHT;
     void listRef.current?.scrollToIndex({ index: editorIndex, viewOffset, animated });
   });
+  const editingOutfitId = items[editorIndex]?.id;
   const previousOutfitIdRef = useRef(editingOutfitId);
   useEffect(() => {
     const wasAlreadyOpen = previousOutfitIdRef.current === editingOutfitId;

@@ -5,13 +5,13 @@ import { Button, ButtonRow } from '@/components/common/Button';
 import { ModalTitle } from '@/components/common/ModalTitle';
 import { Sheet } from '@/components/common/Sheet';
 import { OutfitForm } from '@/components/outfit-form/OutfitForm';
-import type { OutfitFormController } from '@/components/outfit-form/OutfitForm';
 import { SuggestionRow } from '@/components/outfit-form/SuggestionRow';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useOutfitForm } from '@/hooks/useOutfitForm';
 import { useOutfitSuggestions } from '@/hooks/useOutfitSuggestions';
 import { useStores } from '@/hooks/useStores';
 import type { CalendarDate } from '@/models/calendarDate';
+import type { OutfitFormController } from '@/models/formControllers';
 import { convertDraftToFields, createEmptyDraft } from '@/models/outfitDraft';
 
 import type { SheetState } from './SheetState';

@@ -35,8 +35,8 @@ test.each([
   expect(Object.keys(validateDraft(buildDraft(overrides)))).toEqual([expectedField]);
 });
 
-test('whitespace-only notes are stored as null', () => {
-  expect(convertDraftToFields(buildDraft({ notes: ' \n ' })).notes).toBeNull();
+test.each([' \n ', '\u200b'])('blank notes %j are stored as null', (notes) => {
+  expect(convertDraftToFields(buildDraft({ notes })).notes).toBeNull();
 });
 
 test('getValidFields omits only the invalid field', () => {

@@ -91,7 +91,7 @@ export function convertDraftToFields(draft: OutfitDraft): OutfitFields {
     title: sanitizeTitle(draft.title),
     occasion: draft.occasion,
     plannedDate: draft.plannedDate,
-    notes: sanitizeNotes(draft.notes) || null,
+    notes: isBlank(draft.notes) ? null : sanitizeNotes(draft.notes),
   };
 }
 

@@ -106,7 +106,7 @@ export function RackScreen({ navigation }: TabScreenProps<'Rack'>): ReactElement
             width={width / railScale}
             isVisible={isFocused}
             pinningOutfitIds={pinningOutfitIds}
-            revealedOutfitId={lastCreatedOutfitId}
+            scrollTargetOutfitId={lastCreatedOutfitId}
             onOpen={(outfit) => openSheet({ type: 'editor', outfit })}
             onMarkWorn={markOutfitWorn}
           />

@@ -1,13 +1,12 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import { Screen, ScreenHeader } from '@/components/common/Screen';
-import { ReadErrorMessage, StatusMessage } from '@/components/common/StatusMessage';
-import { NoSearchResults } from '@/components/outfit-list/NoSearchResults';
+import { StatusMessage } from '@/components/common/StatusMessage';
 import { OutfitList } from '@/components/outfit-list/OutfitList';
 import type { OutfitListRef } from '@/components/outfit-list/OutfitList';
-import { SearchField } from '@/components/outfit-list/SearchField';
+import { SearchableContent } from '@/components/outfit-list/SearchableContent';
 import { MonthHeader } from '@/components/outfit-list/SectionHeaders';
 import { WornRow } from '@/components/outfit-list/WornRow';
 import { IMAGES } from '@/constants/images';
@@ -21,7 +20,7 @@ import type { TabScreenProps } from './TabScreenProps';
 
 export function WornScreen({ navigation }: TabScreenProps<'Worn'>): ReactElement {
   const today = useToday();
-  const { status, data: outfits } = useQueryStore((state) => state.wornOutfits);
+  const result = useQueryStore((state) => state.wornOutfits);
   const refreshQueries = useQueryStore((state) => state.refreshQueries);
   const openSheet = useModalStore((state) => state.openSheet);
   const { deleteOutfit } = useActions();
@@ -30,7 +29,7 @@ export function WornScreen({ navigation }: TabScreenProps<'Worn'>): ReactElement
   );
 
   const [query, setQuery] = useState('');
-  const matches = useOutfitSearch(outfits, query);
+  const matches = useOutfitSearch(result.data, query);
   const items = useMemo(() => groupByWornMonth(matches), [matches]);
 
   const listRef = useRef<OutfitListRef<WornOutfit>>(null);
@@ -38,45 +37,40 @@ export function WornScreen({ navigation }: TabScreenProps<'Worn'>): ReactElement
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
-  function renderContent(): ReactNode {
-    if (status === 'loading') return null;
-    if (status === 'error') return <ReadErrorMessage onRetry={refreshQueries} />;
-    if (outfits.length === 0) {
-      return (
-        <StatusMessage
-          illustration={IMAGES.emptyDiary}
-          title="Your style diary starts with your first pinned look."
-          message="Hold a hanger to pin it as worn."
-          action={{ label: 'Go to your rack', onPress: () => navigation.navigate('Rack') }}
-        />
-      );
-    }
-    if (items.length === 0) return <NoSearchResults query={query} onClear={() => setQuery('')} />;
-    return (
-      <OutfitList
-        ref={listRef}
-        data={items}
-        renderItem={({ item }) =>
-          isSectionHeader(item) ? (
-            <MonthHeader date={item.sectionDate} outfitCount={item.outfitCount} />
-          ) : (
-            <WornRow outfit={item} today={today} onOpen={openDetail} onDelete={deleteOutfit} />
-          )
-        }
-      />
-    );
-  }
-
+  const outfitCount = result.data?.length;
   return (
     <Screen>
       <ScreenHeader
         title="Style diary"
-        subtitle={
-          outfits?.length ? `${formatCount(outfits.length, 'look')} pinned` : 'What you wore'
-        }
+        subtitle={outfitCount ? `${formatCount(outfitCount, 'look')} pinned` : 'What you wore'}
       />
-      {outfits?.length === 0 ? null : <SearchField query={query} onChange={setQuery} />}
-      {renderContent()}
+      <SearchableContent
+        result={result}
+        matchCount={matches.length}
+        query={query}
+        onQueryChange={setQuery}
+        onRetry={refreshQueries}
+        emptyState={
+          <StatusMessage
+            illustration={IMAGES.emptyDiary}
+            title="Your style diary starts with your first pinned look."
+            message="Hold a hanger to pin it as worn."
+            action={{ label: 'Go to your rack', onPress: () => navigation.navigate('Rack') }}
+          />
+        }
+      >
+        <OutfitList
+          ref={listRef}
+          data={items}
+          renderItem={({ item }) =>
+            isSectionHeader(item) ? (
+              <MonthHeader date={item.sectionDate} outfitCount={item.outfitCount} />
+            ) : (
+              <WornRow outfit={item} today={today} onOpen={openDetail} onDelete={deleteOutfit} />
+            )
+          }
+        />
+      </SearchableContent>
     </Screen>
   );
 }

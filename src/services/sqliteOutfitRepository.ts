@@ -35,7 +35,7 @@ export async function openSqliteRepository(database: SqlDatabase): Promise<Outfi
   await database.execAsync('PRAGMA secure_delete = ON');
   await migrateDatabase(database, MIGRATIONS);
 
-  // withTransactionAsync absorbs concurrent statements on its connection, so operations are queued.
+  // withTransactionAsync includes concurrent statements in its transaction, so calls are queued.
   const enqueue = pLimit(1);
 
   function selectRows<Row>(sql: string, parameters: SqlValue[] = []): Promise<Row[]> {

@@ -20,7 +20,7 @@ export interface ActionContext extends Stores, Services {
 }
 
 /**
- * The path of every write: awaits `write`, then refreshes the screens, so nothing looks saved
+ * The path of every write that the user requests: awaits `write`, then refreshes the screens, so nothing looks saved
  * before it is. On rejection it shows the storage error and resolves to false.
  */
 export async function runWrite(

@@ -45,13 +45,12 @@ export function createDeleteActions(context: ActionContext): DeleteActions {
   }
 
   return {
-    async deleteOutfit(id) {
-      const isSaved = await runWrite(context, () =>
-        repository.softDeleteOutfit(id, clock.getTimestamp()),
-      );
-      if (isSaved) showUndo([id]);
-      return isSaved;
-    },
+    deleteOutfit: (id) =>
+      runWrite(context, async () => {
+        await repository.softDeleteOutfit(id, clock.getTimestamp());
+        // Before the refresh, during which an earlier delete's timer could expire.
+        showUndo([id]);
+      }),
 
     async deleteAllData() {
       const isSaved = await runWrite(context, async () => {
@@ -59,6 +58,7 @@ export function createDeleteActions(context: ActionContext): DeleteActions {
         pendingIds.clear();
         dismissAllSnackbars();
         queryStore.setState({
+          resetCount: queryStore.getState().resetCount + 1,
           settings: DEFAULT_SETTINGS,
           plannedOutfits: LOADING_RESULT,
           wornOutfits: LOADING_RESULT,

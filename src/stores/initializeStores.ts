@@ -23,7 +23,7 @@ export interface AppStores extends Stores {
   clock: Clock;
 }
 
-/** Opens storage and loads Rack. Rejects if storage cannot be opened or migrated. */
+/** Opens storage and loads Rack. Rejects if storage cannot be opened, migrated or read. */
 export async function initializeStores(services: Services): Promise<AppStores> {
   const { clock } = services;
   const repository = await services.openRepository();
@@ -34,14 +34,14 @@ export async function initializeStores(services: Services): Promise<AppStores> {
     motionStore: createMotionStore(),
   };
   await stores.queryStore.getState().refreshRack();
-
-  // A database that cannot be read is not written to. A failed purge, as on a full disk, does not
-  // block the start: the rows stay hidden.
-  if (stores.queryStore.getState().rack.status === 'success') {
-    await repository
-      .purgeOutfitsDeletedBefore(clock.getTimestamp() - PURGE_AGE_MS)
-      .catch(() => undefined);
+  if (stores.queryStore.getState().rack.status === 'error') {
+    throw new Error('The first Rack query failed, so the database is treated as unreadable');
   }
+
+  // A failed purge, as on a full disk, does not block the start: the rows stay hidden.
+  await repository
+    .purgeOutfitsDeletedBefore(clock.getTimestamp() - PURGE_AGE_MS)
+    .catch(() => undefined);
 
   const context: ActionContext = { ...services, ...stores, repository };
   const actions = {

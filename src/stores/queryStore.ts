@@ -30,6 +30,8 @@ export interface QueryState {
   today: CalendarDate;
   settings: Settings;
   activeTab: TabName;
+  /** Delete all data increments it, which remounts the screens and so clears their search text. */
+  resetCount: number;
   rack: QueryResult<RackData>;
   plannedOutfits: QueryResult<Outfit[]>;
   wornOutfits: QueryResult<WornOutfit[]>;
@@ -39,6 +41,8 @@ export interface QueryState {
   refreshRack(): Promise<void>;
   /** Keeps the current results on screen until every such `task` has settled, then refreshes. */
   deferRefresh<T>(task: () => Promise<T>): Promise<T>;
+  /** Resolves once the visible list reflects every write. */
+  loadActiveList(): Promise<void>;
   setActiveTab(tab: TabName): Promise<void>;
   loadSuggestionIndex(): Promise<OutfitSuggestion[]>;
 }
@@ -79,31 +83,34 @@ export function createQueryStore(
   clock: Clock,
   initialSettings: Settings,
 ): StoreApi<QueryState> {
-  const freshTabs = new Set<TabName>();
+  /** The loads started since the last write. */
+  const listLoads = new Map<TabName, Promise<void>>();
   const deferringTasks = new Set<Promise<unknown>>();
 
   return createStore<QueryState>((set, get) => {
-    async function loadActiveList(): Promise<void> {
+    async function loadList(tab: TabName): Promise<void> {
+      if (tab === 'All') set({ plannedOutfits: await runQuery(repository.getPlannedOutfits()) });
+      if (tab === 'Worn') set({ wornOutfits: await runQuery(repository.getWornOutfits()) });
+    }
+
+    function loadActiveList(): Promise<void> {
       const { activeTab } = get();
-      if (freshTabs.has(activeTab)) return;
-      freshTabs.add(activeTab);
-      if (activeTab === 'All') {
-        set({ plannedOutfits: await runQuery(repository.getPlannedOutfits()) });
-      } else if (activeTab === 'Worn') {
-        set({ wornOutfits: await runQuery(repository.getWornOutfits()) });
-      }
+      const listLoad = listLoads.get(activeTab) ?? loadList(activeTab);
+      listLoads.set(activeTab, listLoad);
+      return listLoad;
     }
 
     return {
       today: clock.getToday(),
       settings: initialSettings,
       activeTab: 'Rack',
+      resetCount: 0,
       rack: LOADING_RESULT,
       plannedOutfits: LOADING_RESULT,
       wornOutfits: LOADING_RESULT,
 
       async refreshQueries() {
-        freshTabs.clear();
+        listLoads.clear();
         const { activeTab, plannedOutfits, wornOutfits, refreshRack } = get();
         if (activeTab !== 'All') set({ plannedOutfits: retainRows(plannedOutfits) });
         if (activeTab !== 'Worn') set({ wornOutfits: retainRows(wornOutfits) });
@@ -128,9 +135,13 @@ export function createQueryStore(
         }
       },
 
-      setActiveTab(activeTab) {
+      loadActiveList,
+
+      async setActiveTab(activeTab) {
         set({ activeTab });
-        return loadActiveList();
+        // No event reports a time-zone change while the app is in the foreground.
+        if (clock.getToday() !== get().today) await get().refreshRack();
+        await loadActiveList();
       },
 
       async loadSuggestionIndex() {

@@ -7,7 +7,7 @@ import type { Services } from '@/services/Services';
 /** Each channel shows one snackbar and channels stack, so a message never displaces an Undo. */
 export type SnackbarChannel = 'message' | 'wornStatus' | 'deletion';
 
-export interface SnackbarContent {
+interface SnackbarContent {
   text: string;
   icon: 'success' | 'error' | 'worn' | 'deleted';
   action?: { label: string; onPress: () => void };
@@ -39,18 +39,18 @@ export function createSnackbarStore({
 
   return createStore<SnackbarState>((set, get) => {
     async function scheduleExpiry(snackbar: Snackbar): Promise<void> {
-      const timeout = (await isScreenReaderEnabled())
+      const timeoutMs = (await isScreenReaderEnabled())
         ? SCREEN_READER_SNACKBAR_TIMEOUT_MS
         : SNACKBAR_TIMEOUT_MS;
       if (!get().snackbars.includes(snackbar)) return;
-      const elapsedTime = Math.max(0, clock.getTimestamp() - snackbar.shownAt);
+      const elapsedMs = Math.max(0, clock.getTimestamp() - snackbar.shownAt);
       clearTimeout(timers.get(snackbar.channel));
       const timer = setTimeout(
         () => {
           get().dismissSnackbar(snackbar.channel);
           snackbar.onExpire?.();
         },
-        Math.max(0, timeout - elapsedTime),
+        Math.max(0, timeoutMs - elapsedMs),
       );
       timers.set(snackbar.channel, timer);
     }

@@ -28,7 +28,10 @@ export function createWornActions(context: ActionContext): WornActions {
   /** If the Undo write fails, the snackbar is shown again so that it can be retried. */
   function showUndo(text: string, id: string, previousWornDate: CalendarDate | null): void {
     async function undoChange(): Promise<void> {
-      if (!(await writeWornDate(id, previousWornDate))) showUndo(text, id, previousWornDate);
+      if (!(await writeWornDate(id, previousWornDate))) return showUndo(text, id, previousWornDate);
+      const { sheet, closeSheet } = modalStore.getState();
+      // A sheet for this outfit would show its previous status.
+      if (sheet && 'outfit' in sheet && sheet.outfit.id === id) closeSheet(sheet);
     }
     snackbarStore.getState().showSnackbar('wornStatus', {
       text,
@@ -65,12 +68,12 @@ export function createWornActions(context: ActionContext): WornActions {
     const isSaved = await queryStore.getState().deferRefresh(async () => {
       if (!(await writeWornDate(id, wornDate))) return false;
       await playPinAnimation(id);
+      showUndo('Pinned as worn', id, null);
       return true;
     });
     motionStore.setState(({ pinningOutfitIds }) => ({
       pinningOutfitIds: pinningOutfitIds.filter((pinningId) => pinningId !== id),
     }));
-    if (isSaved) showUndo('Pinned as worn', id, null);
     return isSaved;
   }
 

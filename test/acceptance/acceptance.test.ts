@@ -2,32 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { openSqliteRepository } from '@/services/sqliteOutfitRepository';
 
-import {
-  addOutfit,
-  advanceTime,
-  buildOutfit,
-  buildWornOutfit,
-  getButton,
-  getOutfitButton,
-  getOutfitLabels,
-  getOutfitTitles,
-  getWeekCounts,
-  longPressHanger,
-  openTab,
-  openTestDatabase,
-  pickDate,
-  pressButton,
-  pressButtonAndWait,
-  pressOutfit,
-  queryPinAnimations,
-  readTables,
-  renderApp,
-  swipeRowLeft,
-  TODAY,
-  TOMORROW,
-  typeText,
-  waitForPinAnimation,
-} from '../support';
+import { addOutfit, advanceTime, buildOutfit, buildWornOutfit, getButton, getOutfitButton, getOutfitLabels, getOutfitTitles, getWeekCounts, longPressHanger, openTab, openTestDatabase, pickDate, pressButton, pressButtonAndWait, pressOutfit, queryPinAnimations, readTables, renderApp, swipeRowLeft, TODAY, TOMORROW, typeText, waitForPinAnimation } from '../support';
 
 describe('check 1: a fresh install', () => {
   test('shows zero counts and an empty rail', async () => {
@@ -50,7 +25,7 @@ describe('check 1: a fresh install', () => {
 });
 
 describe('check 2: quick-add', () => {
-  test('hangs the outfit on the rail and counts it', async () => {
+  test('shows the outfit on the rail and in the counts', async () => {
     await renderApp();
 
     await addOutfit({ title: 'Blue blazer', occasion: 'Work' });

@@ -1,31 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  advanceTime,
-  blurField,
-  buildOutfit,
-  buildWornOutfit,
-  getButton,
-  getField,
-  getOutfitButton,
-  getOutfitButtons,
-  getOutfitLabels,
-  getOutfitTitles,
-  openTab,
-  pressAndroidBack,
-  pressButton,
-  pressButtonAndWait,
-  pressOutfit,
-  queryButton,
-  queryField,
-  renderApp,
-  swipeRowLeft,
-  testOn,
-  TODAY,
-  TOMORROW,
-  typeText,
-  waitForTransition,
-} from '../support';
+import { addOutfit, advanceTime, blurField, buildOutfit, buildWornOutfit, deleteRow, getButton, getField, getOutfitButton, getOutfitButtons, getOutfitLabels, getOutfitTitles, openTab, pressAndroidBack, pressButton, pressButtonAndWait, pressOutfit, queryButton, queryField, renderApp, SAVE_ERROR, swipeRowLeft, testOn, TODAY, TOMORROW, typeText, waitForTransition } from '../support';
 
 async function openAll(outfits, options = {}) {
   const app = await renderApp({ outfits, ...options });
@@ -35,12 +10,11 @@ async function openAll(outfits, options = {}) {
 
 const TWO_OUTFITS = [buildOutfit(), buildOutfit({ title: 'Jeans', occasion: 'Casual' })];
 
-test('rows sort by date, then by creation time, and exclude worn outfits', async () => {
+test('rows sort by date, then by creation time', async () => {
   await openAll([
     buildOutfit({ title: 'Third', plannedDate: TOMORROW }),
     buildOutfit({ title: 'Second', createdAt: 2_000 }),
     buildOutfit({ title: 'First', createdAt: 1_000 }),
-    buildWornOutfit({ title: 'Worn' }),
   ]);
 
   expect(getOutfitTitles()).toEqual(['First', 'Second', 'Third']);
@@ -55,6 +29,12 @@ test.each([
   await openAll([buildOutfit({ plannedDate })]);
 
   expect(screen.getAllByRole('heading').at(-1)).toHaveTextContent(expectedText);
+});
+
+test('worn outfits are not listed', async () => {
+  await openAll([buildOutfit(), buildWornOutfit({ title: 'Jeans' })]);
+
+  expect(getOutfitTitles()).toEqual(['Blue blazer']);
 });
 
 test('a search without matches names the query', async () => {
@@ -72,6 +52,16 @@ test('Clear shows every row again', async () => {
   await pressButton('Clear');
 
   expect(getOutfitTitles()).toEqual(['Blue blazer', 'Jeans']);
+});
+
+test('deleting the last outfit clears the search', async () => {
+  await openAll([buildOutfit()]);
+  await typeText('Search', 'blazer');
+  await deleteRow('Blue blazer');
+
+  await addOutfit({ title: 'Jeans' });
+
+  expect(getOutfitTitles()).toEqual(['Jeans']);
 });
 
 test('fewer than 40 of 5,000 rows are mounted', async () => {
@@ -113,6 +103,65 @@ describe('an expanded row', () => {
     await openTab('Rack');
 
     expect(getOutfitTitles()).toEqual(['Navy blazer']);
+  });
+
+  test.each([
+    ['a tab change', () => openTab('Rack')],
+    ['opening another row', () => pressOutfit('Jeans')],
+  ])('refuses %s when its draft cannot be saved', async (_name, leaveEditor) => {
+    const { repository } = await openAll(TWO_OUTFITS);
+    await pressOutfit('Blue blazer');
+    await typeText('Title', 'Navy blazer');
+    repository.failNextWrite();
+
+    await leaveEditor();
+
+    expect(getField('Title')).toHaveDisplayValue('Navy blazer');
+    expect(screen.getByText(SAVE_ERROR)).toBeOnTheScreen();
+  });
+
+  test('shows the stored values when tapped before the list has reloaded', async () => {
+    const { repository } = await openAll([buildOutfit()]);
+    await openTab('Rack');
+    await pressOutfit('Blue blazer');
+    await typeText('Notes', 'Tan belt');
+    await pressButtonAndWait('Close');
+    repository.delayListReads(400);
+    await openTab('All');
+
+    await pressOutfit('Blue blazer');
+
+    expect(getField('Notes')).toHaveDisplayValue('Tan belt');
+  });
+
+  test('dismisses the View action, which would open a second editor', async () => {
+    await openAll([]);
+    await addOutfit({ title: 'Jeans', date: '2027-01-08' });
+
+    await pressOutfit('Jeans');
+
+    expect(queryButton('View')).toBeNull();
+  });
+
+  test('hides the floating button', async () => {
+    await openAll([buildOutfit()]);
+
+    await pressOutfit('Blue blazer');
+
+    expect(queryButton('Add outfit')).toBeNull();
+  });
+
+  test('gives the floating button back when an Undo removes it', async () => {
+    await renderApp({ outfits: [buildWornOutfit(), buildOutfit({ title: 'Jeans' })] });
+    await openTab('Worn');
+    await pressOutfit('Blue blazer');
+    await pressButtonAndWait('Unmark worn');
+    await openTab('All');
+    await pressOutfit('Blue blazer');
+
+    await pressButton('Undo');
+
+    expect(getButton('Add outfit')).toBeOnTheScreen();
   });
 
   test('stays listed when it stops matching the search', async () => {

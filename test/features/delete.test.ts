@@ -1,20 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  addOutfit,
-  advanceTime,
-  buildOutfit,
-  deleteRow,
-  getOutfitTitles,
-  getTitles,
-  getWeekCounts,
-  openTab,
-  pressButton,
-  queryButton,
-  renderApp,
-  suspendUntil,
-  TODAY,
-} from '../support';
+import { SHEET_DURATION_MS } from '@/constants/durations';
+
+import { addOutfit, advanceTime, buildOutfit, deleteRow, getOutfitTitles, getTitles, getWeekCounts, openTab, pressButton, queryButton, renderApp, suspendUntil, TODAY } from '../support';
 
 const OUTFITS = [buildOutfit(), buildOutfit({ title: 'Jeans' })];
 
@@ -66,13 +54,13 @@ test('Undo survives a tab change', async () => {
   expect(getOutfitTitles()).toEqual(['Blue blazer', 'Jeans']);
 });
 
-test('Undo cancels the purge', async () => {
-  const { repository } = await deleteFirstRow();
-
+test('a restored outfit is not part of the next delete', async () => {
+  await deleteFirstRow();
   await pressButton('Undo');
-  await advanceTime(6_000);
 
-  expect(repository.outfits).toEqual(OUTFITS);
+  await deleteRow('Jeans');
+
+  expect(screen.getByText('Look deleted')).toBeOnTheScreen();
 });
 
 describe('a second delete', () => {
@@ -84,22 +72,42 @@ describe('a second delete', () => {
     expect(screen.getByText('2 looks deleted')).toBeOnTheScreen();
   });
 
-  test('restarts the timer, and Undo restores both', async () => {
+  test('restarts the timer', async () => {
     const { repository } = await deleteFirstRow();
     await advanceTime(4_000);
+
     await deleteRow('Jeans');
-    await advanceTime(4_000);
+    await advanceTime(4_999);
+
+    expect(repository.outfits).toHaveLength(2);
+  });
+
+  test('is restored with the first by one Undo', async () => {
+    const { repository } = await deleteFirstRow();
+    await deleteRow('Jeans');
 
     await pressButton('Undo');
 
     expect(repository.outfits).toEqual(OUTFITS);
   });
+
+  test('restarts the timer before the list has reloaded', async () => {
+    const { repository } = await deleteFirstRow();
+    await advanceTime(4_900);
+    repository.delayListReads(200);
+
+    await deleteRow('Jeans');
+    await advanceTime(200);
+
+    expect(screen.getByText('2 looks deleted')).toBeOnTheScreen();
+  });
 });
 
-test('another message stacks with a pending Undo', async () => {
+test('another message stacks with a pending Undo for its whole timeout', async () => {
   await deleteFirstRow();
 
   await addOutfit({ title: 'Yoga set' });
+  await advanceTime(4_999 - SHEET_DURATION_MS);
 
   expect(screen.getByText('Hung on the rail')).toBeOnTheScreen();
   expect(screen.getByText('Look deleted')).toBeOnTheScreen();

@@ -1,43 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  advanceTime,
-  buildOutfit,
-  dispatchEvent,
-  getButton,
-  getOutfitButton,
-  getOutfitLabels,
-  getOutfitTitles,
-  getWeekCounts,
-  longPressHanger,
-  openTab,
-  pressButton,
-  pressButtonAndWait,
-  pressOutfit,
-  queryButton,
-  queryPinAnimations,
-  renderApp,
-  setSystemReduceMotion,
-  TODAY,
-  TOMORROW,
-  waitForPinAnimation,
-} from '../support';
+import { advanceTime, buildOutfit, dispatchEvent, getButton, getOutfitButton, getOutfitLabels, getOutfitTitles, getWeekCounts, longPressHanger, openTab, pressButton, pressButtonAndWait, pressOutfit, queryButton, queryPinAnimations, renderApp, setSystemReduceMotion, TODAY, TOMORROW, waitForPinAnimation } from '../support';
 
-async function pinHanger(options = {}) {
+async function renderAndMarkWorn(options = {}) {
   const app = await renderApp({ outfits: [buildOutfit()], ...options });
   await longPressHanger('Blue blazer');
   return app;
 }
 
 test('the write precedes the animation', async () => {
-  const { repository } = await pinHanger();
+  const { repository } = await renderAndMarkWorn();
 
   expect(repository.outfits).toMatchObject([{ status: 'worn', wornDate: TODAY }]);
   expect(queryPinAnimations()).toHaveLength(1);
 });
 
 test('the hanger stays drawn and inert for 800 ms', async () => {
-  await pinHanger();
+  await renderAndMarkWorn();
   await advanceTime(799);
   expect(getOutfitButton('Blue blazer')).toBeDisabled();
 
@@ -47,7 +26,7 @@ test('the hanger stays drawn and inert for 800 ms', async () => {
 });
 
 test('the worn count rises when the animation ends', async () => {
-  await pinHanger();
+  await renderAndMarkWorn();
 
   await waitForPinAnimation();
 
@@ -55,7 +34,7 @@ test('the worn count rises when the animation ends', async () => {
 });
 
 test('the haptic plays once, as the pin clasps', async () => {
-  const { playHaptic } = await pinHanger();
+  const { playHaptic } = await renderAndMarkWorn();
   await advanceTime(399);
   expect(playHaptic).not.toHaveBeenCalled();
 
@@ -65,7 +44,7 @@ test('the haptic plays once, as the pin clasps', async () => {
 });
 
 test('a force-quit during the animation loses nothing', async () => {
-  const { restartApp } = await pinHanger();
+  const { restartApp } = await renderAndMarkWorn();
 
   await restartApp();
 
@@ -73,7 +52,7 @@ test('a force-quit during the animation loses nothing', async () => {
 });
 
 test('Worn lists the outfit when opened during the animation', async () => {
-  await pinHanger();
+  await renderAndMarkWorn();
 
   await openTab('Worn');
 
@@ -81,7 +60,7 @@ test('Worn lists the outfit when opened during the animation', async () => {
 });
 
 test('two overlapping pins both finish', async () => {
-  await pinHanger({ outfits: [buildOutfit(), buildOutfit({ title: 'Jeans' })] });
+  await renderAndMarkWorn({ outfits: [buildOutfit(), buildOutfit({ title: 'Jeans' })] });
   await advanceTime(500);
 
   await longPressHanger('Jeans');
@@ -91,8 +70,29 @@ test('two overlapping pins both finish', async () => {
   expect(getWeekCounts().wornCount).toBe(2);
 });
 
+test('after two overlapping pins, Undo reverts the later one', async () => {
+  await renderAndMarkWorn({ outfits: [buildOutfit(), buildOutfit({ title: 'Jeans' })] });
+  await advanceTime(500);
+  await longPressHanger('Jeans');
+  await waitForPinAnimation();
+
+  await pressButton('Undo');
+
+  expect(getOutfitTitles()).toEqual(['Jeans']);
+});
+
+test("Undo closes the outfit's open diary entry", async () => {
+  await renderAndMarkWorn();
+  await waitForPinAnimation();
+  await pressButton(/^Today,/);
+
+  await pressButtonAndWait('Undo');
+
+  expect(queryButton('Unmark worn')).toBeNull();
+});
+
 test('Undo returns the outfit to the rail', async () => {
-  const { repository } = await pinHanger();
+  const { repository } = await renderAndMarkWorn();
   await waitForPinAnimation();
 
   await pressButton('Undo');
@@ -102,7 +102,7 @@ test('Undo returns the outfit to the rail', async () => {
 });
 
 test('Undo lasts 5 s', async () => {
-  await pinHanger({ isReduceMotionEnabled: true });
+  await renderAndMarkWorn({ isReduceMotionEnabled: true });
   await advanceTime(4_999);
   expect(getButton('Undo')).toBeOnTheScreen();
 
@@ -125,7 +125,7 @@ describe('a future outfit', () => {
   const outfits = [buildOutfit({ plannedDate: '2027-01-20' })];
 
   test('stays planned when the prompt is declined', async () => {
-    const { repository } = await pinHanger({ outfits });
+    const { repository } = await renderAndMarkWorn({ outfits });
 
     await pressButton('Not yet');
 
@@ -133,7 +133,7 @@ describe('a future outfit', () => {
   });
 
   test("from next week does not raise this week's worn count", async () => {
-    await pinHanger({ outfits });
+    await renderAndMarkWorn({ outfits });
 
     await pressButton('Wear it today');
     await waitForPinAnimation();

@@ -1,27 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { screen } from '@testing-library/react-native';
 
-import {
-  addOutfit,
-  advanceTime,
-  buildOutfit,
-  doublePressButton,
-  dragSheetDown,
-  getButton,
-  getField,
-  getOutfitTitles,
-  pressAndroidBack,
-  pressButton,
-  pressButtonAndWait,
-  pressScrim,
-  queryButton,
-  queryField,
-  renderApp,
-  testOn,
-  TODAY,
-  typeText,
-  waitForTransition,
-} from '../support';
+import { addOutfit, advanceTime, buildOutfit, doublePressButton, dragSheetDown, getButton, getField, getOutfitTitles, pressAndroidBack, pressButton, pressButtonAndWait, pressScrim, queryButton, queryField, renderApp, testOn, TODAY, typeText, waitForTransition } from '../support';
 
 async function openQuickAdd(options = {}) {
   const app = await renderApp(options);
@@ -222,6 +202,14 @@ describe('the toast', () => {
     await addOutfit({ title: 'Jeans' });
 
     expect(queryButton('View')).toBeNull();
+  });
+
+  test('has a View action for a sixth upcoming outfit', async () => {
+    await renderApp({ outfits: Array.from({ length: 5 }, () => buildOutfit()) });
+
+    await addOutfit({ title: 'Jeans' });
+
+    expect(getButton('View')).toBeOnTheScreen();
   });
 
   test('opens the editor of an outfit that is not on the rail', async () => {

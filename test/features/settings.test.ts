@@ -1,20 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  buildOutfit,
-  buildWornOutfit,
-  deleteAllData,
-  dispatchEvent,
-  getButton,
-  getOutfitTitles,
-  getWeekCounts,
-  InMemoryRepository,
-  pressButton,
-  pressButtonAndWait,
-  pressOutfit,
-  queryButton,
-  renderApp,
-} from '../support';
+import { addOutfit, buildOutfit, buildWornOutfit, deleteAllData, dispatchEvent, getButton, getField, getOutfitTitles, getWeekCounts, InMemoryRepository, openTab, pressButton, pressButtonAndWait, pressOutfit, queryButton, renderApp, typeText } from '../support';
 
 function getReduceMotionSwitch() {
   return screen.getByRole('switch', { name: 'Reduce motion' });
@@ -82,6 +68,20 @@ describe('Delete all data', () => {
 
     expect(getButton('Monday')).toBeSelected();
     expect(getReduceMotionSwitch()).not.toBeChecked();
+  });
+
+  test('clears the search text', async () => {
+    await renderApp({ outfits: [buildOutfit()] });
+    await openTab('All');
+    await typeText('Search', 'blazer');
+    await openTab('Rack');
+    await deleteAllData();
+    await pressButtonAndWait('Close');
+
+    await addOutfit({ title: 'Jeans' });
+    await openTab('All');
+
+    expect(getField('Search')).toHaveDisplayValue('');
   });
 
   test('cancels a pending Undo', async () => {

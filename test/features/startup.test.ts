@@ -2,19 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { openSqliteRepository } from '@/services/sqliteOutfitRepository';
 
-import {
-  addOutfit,
-  buildOutfit,
-  buildWornOutfit,
-  getButton,
-  getOutfitTitles,
-  InMemoryRepository,
-  openTab,
-  openTestDatabase,
-  pressButton,
-  readFixture,
-  renderApp,
-} from '../support';
+import { addOutfit, buildOutfit, buildWornOutfit, getButton, getOutfitTitles, InMemoryRepository, openTab, openTestDatabase, pressButton, readFixture, renderApp, setAppState } from '../support';
 
 describe('while storage loads', () => {
   test('Rack shows no empty rail', async () => {
@@ -67,28 +55,55 @@ describe('a database that cannot be opened', () => {
     return database.exportFile();
   }
 
-  test.each([
+  const PAGE_SIZE = 4_096;
+
+  describe.each([
     ['from a newer version', createNewerFile, /newer version of Goldpin/],
     ['with a corrupt header', () => readFixture(1).fill(0xab, 0, 100), /Couldn't open/],
+    [
+      'with corrupt outfit pages',
+      () => readFixture(1).fill(0xab, PAGE_SIZE, 6 * PAGE_SIZE),
+      /Couldn't open/,
+    ],
     ['that is truncated', () => readFixture(1).subarray(0, 5_000), /Couldn't open/],
-  ])('%s blocks the app and stays byte-identical', async (_name, createFile, expectedText) => {
-    const fileBytes = await createFile();
-    const database = openTestDatabase(fileBytes);
+  ])('%s', (_name, createFile, expectedText) => {
+    async function openFile() {
+      const fileBytes = await createFile();
+      const database = openTestDatabase(fileBytes);
+      await renderApp({ openRepository: () => openSqliteRepository(database) });
+      return { fileBytes, database };
+    }
 
-    await renderApp({ openRepository: () => openSqliteRepository(database) });
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    test('blocks the app', async () => {
+      await openFile();
+
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    });
+
+    test('stays byte-identical through a Retry', async () => {
+      const { fileBytes, database } = await openFile();
+
+      await pressButton('Retry');
+
+      expect(database.exportFile().equals(fileBytes)).toBe(true);
+    });
+  });
+
+  test('says so when Retry fails too', async () => {
+    await renderApp({ openRepository: () => Promise.reject(new Error('Injected open failure')) });
+
     await pressButton('Retry');
 
     expect(screen.getByText("Still couldn't open your looks")).toBeOnTheScreen();
-    expect(database.exportFile().equals(fileBytes)).toBe(true);
   });
 });
 
 describe.each(['Rack', 'All', 'Worn'])('a failed read on %s', (tab) => {
   async function failRead() {
     const repository = new InMemoryRepository([buildOutfit(), buildWornOutfit()]);
-    repository.areReadsFailing = true;
     await renderApp({ repository });
+    repository.areReadsFailing = true;
+    await setAppState('active');
     await openTab(tab);
     return repository;
   }
@@ -124,6 +139,7 @@ test('a render error shows an error state that Retry recovers from', async () =>
   await pressButton(/^Choose date/);
   expect(consoleError.mock.calls.flat()).toContain(renderError);
   consoleError.mockRestore();
+  expect(screen.getByText("Couldn't show your looks")).toBeOnTheScreen();
 
   await pressButton('Retry');
 

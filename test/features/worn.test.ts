@@ -1,18 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  buildWornOutfit,
-  getOutfitTitles,
-  openTab,
-  pressButton,
-  pressButtonAndWait,
-  pressOutfit,
-  queryField,
-  renderApp,
-  typeText,
-} from '../support';
+import { advanceTime, buildWornOutfit, getButton, getOutfitTitles, openTab, pressButton, pressButtonAndWait, pressOutfit, queryButton, queryField, renderApp, typeText } from '../support';
 
-const DIARY = [
+const WORN_OUTFITS = [
   buildWornOutfit({
     title: 'Velvet jacket',
     occasion: 'Evening',
@@ -25,7 +15,7 @@ const DIARY = [
 ];
 
 async function openWorn() {
-  const app = await renderApp({ outfits: DIARY });
+  const app = await renderApp({ outfits: WORN_OUTFITS });
   await openTab('Worn');
   return app;
 }
@@ -92,5 +82,17 @@ test('Undo after Delete in the detail restores the entry unchanged', async () =>
 
   await pressButton('Undo');
 
-  expect(repository.outfits).toEqual(DIARY);
+  expect(repository.outfits).toEqual(WORN_OUTFITS);
+});
+
+test('Undo after Unmark worn lasts 5 s', async () => {
+  await openWorn();
+  await pressOutfit('Velvet jacket');
+  await pressButton('Unmark worn');
+  await advanceTime(4_999);
+  expect(getButton('Undo')).toBeOnTheScreen();
+
+  await advanceTime(1);
+
+  expect(queryButton('Undo')).toBeNull();
 });

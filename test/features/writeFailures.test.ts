@@ -2,32 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { openSqliteRepository } from '@/services/sqliteOutfitRepository';
 
-import {
-  addOutfit,
-  advanceTime,
-  blurField,
-  buildOutfit,
-  buildWornOutfit,
-  deleteAllData,
-  deleteRow,
-  getButton,
-  getField,
-  getOutfitButton,
-  getOutfitTitles,
-  getTitles,
-  getWeekCounts,
-  longPressHanger,
-  openTab,
-  openTestDatabase,
-  pressButton,
-  pressButtonAndWait,
-  pressOutfit,
-  queryButton,
-  readTables,
-  renderApp,
-  SAVE_ERROR,
-  typeText,
-} from '../support';
+import { addOutfit, advanceTime, blurField, buildOutfit, buildWornOutfit, deleteAllData, deleteRow, getButton, getField, getOutfitButton, getOutfitTitles, getTitles, getWeekCounts, longPressHanger, openTab, openTestDatabase, pressButton, pressButtonAndWait, pressOutfit, queryButton, readTables, renderApp, SAVE_ERROR, typeText } from '../support';
 
 /** Starts the app on real SQLite, with one planned and one worn outfit. */
 async function renderSqliteApp() {
@@ -124,20 +99,33 @@ test.each([
   expect(getOutfitTitles()).toEqual(['Blue blazer']);
 });
 
-test('after a failed purge the outfit stays hidden until the next start purges it', async () => {
-  const { database, restartApp } = await renderSqliteApp();
-  await openTab('All');
-  await deleteRow('Blue blazer');
-  await database.execAsync('PRAGMA query_only = ON');
-  await advanceTime(10_100);
-  await restartApp();
-  expect(getOutfitTitles()).toEqual([]);
-  expect((await readTables(database)).outfits).toHaveLength(2);
+describe('after a failed purge', () => {
+  async function failPurge() {
+    const app = await renderSqliteApp();
+    await openTab('All');
+    await deleteRow('Blue blazer');
+    await app.database.execAsync('PRAGMA query_only = ON');
+    await advanceTime(10_100);
+    return app;
+  }
 
-  await database.execAsync('PRAGMA query_only = OFF');
-  await restartApp();
+  test('the app starts with the outfit hidden, although writes still fail', async () => {
+    const { restartApp } = await failPurge();
 
-  expect(getTitles((await readTables(database)).outfits)).toEqual(['Jeans']);
+    await restartApp();
+
+    expect(getWeekCounts().plannedCount).toBe(1);
+  });
+
+  test('the next start purges the outfit', async () => {
+    const { database, restartApp } = await failPurge();
+    expect((await readTables(database)).outfits).toHaveLength(2);
+    await database.execAsync('PRAGMA query_only = OFF');
+
+    await restartApp();
+
+    expect(getTitles((await readTables(database)).outfits)).toEqual(['Jeans']);
+  });
 });
 
 test('a failed settings write leaves the old value', async () => {

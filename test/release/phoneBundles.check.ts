@@ -6,6 +6,8 @@ import { after, before, test } from 'node:test';
 import { createTemporaryDirectory, findFiles, runExpo } from './runExpo';
 
 const PLATFORMS = ['ios', 'android'];
+/** Metro's generated modules start with an underscore or NUL. */
+const PHONE_SOURCE_PATTERN = /^(\/?(src\/(?!.*\.test\.)|assets\/|index\.ts$|app\.json$)|_|\0)/;
 const outputDirectory = createTemporaryDirectory();
 
 function readJson(filePath) {
@@ -35,7 +37,7 @@ for (const platform of PLATFORMS) {
 
     assert.ok(projectSources.some((source) => source.endsWith('src/App.tsx')));
     assert.deepEqual(
-      projectSources.filter((source) => /(^|\/)(dev|test|e2e|scripts)\/|\.test\./.test(source)),
+      projectSources.filter((source) => !PHONE_SOURCE_PATTERN.test(source)),
       [],
     );
     context.diagnostic(

@@ -4,6 +4,7 @@ import * as fc from 'fast-check';
 
 import { addDays } from '@/models/calendarDate';
 import { OCCASIONS } from '@/models/outfit';
+import { getWeekRange } from '@/models/week';
 import { systemClock } from '@/services/clock';
 import { openSqliteRepository } from '@/services/sqliteOutfitRepository';
 import { initializeStores } from '@/stores/initializeStores';
@@ -96,7 +97,9 @@ function assertInvariant(checkInvariant) {
 }
 
 test('the counts equal the stored week, and wornCount never exceeds plannedCount', () =>
-  assertInvariant(async (app, { week, plannedCount, wornCount }) => {
+  assertInvariant(async (app, { plannedCount, wornCount }) => {
+    const { settings } = await readTables(app.database);
+    const week = getWeekRange(systemClock.getToday(), settings[0].weekStart);
     const weekOutfits = (await readLiveOutfits(app)).filter(
       ({ plannedDate }) => plannedDate >= week.startDate && plannedDate <= week.endDate,
     );

@@ -44,7 +44,7 @@ test('a purge leaves no old text in the file', async () => {
   expect(database.exportFile().includes(PRIVATE_TEXT)).toBe(false);
 });
 
-test('Delete all data resets the settings and keeps the schema version', async () => {
+test('Delete all data leaves the settings row of a fresh install', async () => {
   const { database, repository } = await createPopulatedDatabase();
   await repository.updateSettings({ weekStart: 'sunday', reduceMotion: true });
 

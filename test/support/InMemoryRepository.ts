@@ -1,6 +1,7 @@
 import { isDateInRange } from '@/models/calendarDate';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import type { OutfitRepository } from '@/services/OutfitRepository';
+import { waitForTimeout } from '@/stores/waitForTimeout';
 
 function comparePlannedOrder(first, second) {
   return first.plannedDate.localeCompare(second.plannedDate) || first.createdAt - second.createdAt;
@@ -28,6 +29,11 @@ export class InMemoryRepository implements OutfitRepository {
 
   failNextMigration() {
     this.isNextMigrationFailing = true;
+  }
+
+  delayListReads(delayMs) {
+    const getPlannedOutfits = this.getPlannedOutfits.bind(this);
+    this.getPlannedOutfits = () => waitForTimeout(delayMs).then(getPlannedOutfits);
   }
 
   async openRepository() {

@@ -1,17 +1,18 @@
+import { useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Dialog } from 'react-native-paper';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { FADE_DURATION_MS } from '@/constants/durations';
+import { DOUBLE_TAP_TIMEOUT_MS, FADE_DURATION_MS } from '@/constants/durations';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useEasedValue } from '@/hooks/presentation/useEasedValue';
 import { useTheme } from '@/hooks/presentation/useTheme';
+import type { ScrollAnchor } from '@/models/formControllers';
 
 import { ButtonRow } from './Button';
 import { ContentScrollView } from './ContentScrollView';
-import type { ScrollAnchor } from './ContentScrollView';
 import { ModalTitle } from './ModalTitle';
 
 interface AppDialogProps {
@@ -29,6 +30,14 @@ export function AppDialog(props: AppDialogProps): ReactElement {
   const { colors } = useTheme();
   const opacity = useEasedValue(0, 1, FADE_DURATION_MS);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  // The second tap of a double tap must not dismiss or answer the dialog that the first one opened.
+  const [isBlockingTouches, setIsBlockingTouches] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(setIsBlockingTouches, DOUBLE_TAP_TIMEOUT_MS, false);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -53,6 +62,7 @@ export function AppDialog(props: AppDialogProps): ReactElement {
           </Dialog>
         </View>
       </KeyboardAvoidingView>
+      {isBlockingTouches ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null}
     </Animated.View>
   );
 }
@@ -63,6 +73,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   dialog: {
     flexShrink: 1,
+    // On iOS Paper splits the dialog into two views, and only this limit reaches the inner one.
+    maxHeight: '100%',
     borderWidth: 1,
     marginVertical: SPACING.sm,
     borderRadius: RADIUS.sheet,

@@ -22,7 +22,7 @@ interface AppSnackbarProps {
   text: string;
   icon: keyof typeof ICONS;
   action?: { label: string; onPress: () => void };
-  /** Called after the action. The owner runs the timer, because Paper's cannot be restarted. */
+  /** Called after the action. The caller runs the timer, because Paper's cannot be restarted. */
   onDismiss: () => void;
 }
 

@@ -7,6 +7,9 @@ import { MAX_FONT_SCALE, TEXT_STYLES } from '@/constants/typography';
 import type { TextVariant } from '@/constants/typography';
 import { useTheme } from '@/hooks/presentation/useTheme';
 
+// iOS does not scale lineHeight when it fits text, and can then shrink the font to its minimum.
+const FITTED_TEXT_STYLE = { lineHeight: undefined };
+
 interface AppTextProps extends TextProps {
   variant: TextVariant;
   color?: ColorName;
@@ -19,7 +22,12 @@ export function AppText(props: AppTextProps): ReactElement {
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE[maxScale]}
-      style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
+      style={[
+        TEXT_STYLES[variant],
+        { color: colors[color] },
+        textProps.adjustsFontSizeToFit && FITTED_TEXT_STYLE,
+        style,
+      ]}
       {...textProps}
     />
   );

@@ -6,9 +6,7 @@ import useLatestCallback from 'use-latest-callback';
 
 import { PALETTE } from '@/constants/materials';
 import { createStylesHook } from '@/hooks/presentation/useTheme';
-
-/** The end of the content that holds the focused field. */
-export type ScrollAnchor = 'start' | 'end';
+import type { ScrollAnchor } from '@/models/formControllers';
 
 /** Covers the border and rounding. */
 const OVERFLOW_TOLERANCE = 2;

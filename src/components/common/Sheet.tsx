@@ -14,9 +14,9 @@ import { useEasedValue } from '@/hooks/presentation/useEasedValue';
 import { useLayoutSize } from '@/hooks/presentation/useLayoutSize';
 import { useMotionDuration } from '@/hooks/presentation/useReduceMotion';
 import { createStylesHook, useTheme } from '@/hooks/presentation/useTheme';
+import type { ScrollAnchor } from '@/models/formControllers';
 
 import { ContentScrollView } from './ContentScrollView';
-import type { ScrollAnchor } from './ContentScrollView';
 
 const CLOSE_DRAG_DISTANCE = 96;
 const CLOSE_DRAG_VELOCITY = 900;
@@ -67,7 +67,7 @@ export function Sheet(props: SheetProps): ReactElement {
   }));
 
   return (
-    <View style={StyleSheet.absoluteFill} onAccessibilityEscape={requestClose}>
+    <View collapsable={false} style={StyleSheet.absoluteFill} onAccessibilityEscape={requestClose}>
       <Animated.View aria-hidden style={[styles.scrim, scrimStyle]}>
         <Pressable
           testID="sheet-scrim"

@@ -62,7 +62,7 @@ export function ReadErrorMessage({ onRetry }: { onRetry: () => void }): ReactEle
     <StatusMessage
       illustration={IMAGES.error}
       title="Couldn't show your looks"
-      message="Nothing was changed or removed. Try again."
+      message="They are still stored on this phone."
       action={{ label: 'Retry', onPress: onRetry }}
     />
   );

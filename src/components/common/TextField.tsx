@@ -22,6 +22,7 @@ export function TextField({ label, error, counter, ...inputProps }: TextFieldPro
         error={error !== undefined}
         activeOutlineColor={colors.text}
         cursorColor={colors.primary}
+        selectionColor={colors.selection}
         maxFontSizeMultiplier={MAX_FONT_SCALE.default}
         outlineStyle={styles.outline}
         style={[

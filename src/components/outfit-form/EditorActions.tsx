@@ -3,22 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, ButtonRow } from '@/components/common/Button';
 import { SPACING } from '@/constants/layout';
-import type { CalendarDate } from '@/models/calendarDate';
+import type { OutfitEditorController } from '@/models/formControllers';
 import { formatShortDate } from '@/models/labels';
-
-import type { OutfitFormController } from './OutfitForm';
-
-export interface OutfitEditorController {
-  form: OutfitFormController;
-  /** The draft's title, or the saved one while the draft's is invalid. */
-  title: string;
-  isPinning: boolean;
-  isClosing: boolean;
-  /** `wornDate` defaults to today. */
-  markWorn(wornDate?: CalendarDate): void;
-  deleteOutfit(): void;
-  requestClose(): Promise<boolean>;
-}
 
 export const AUTOSAVE_CAPTION = 'Changes save as you go';
 

@@ -3,29 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { TextField } from '@/components/common/TextField';
 import { SPACING } from '@/constants/layout';
-import type { CalendarDate } from '@/models/calendarDate';
+import type { OutfitFormController } from '@/models/formControllers';
 import { formatNumber } from '@/models/labels';
 import { MAX_NOTES_LENGTH } from '@/models/outfitDraft';
-import type { DraftErrors, OutfitDraft } from '@/models/outfitDraft';
 import { countCharacters, sanitizeNotes } from '@/models/text';
 
 import { DateField } from './DateField';
 import { OccasionField } from './OccasionField';
 
 const NOTES_COUNTER_THRESHOLD = 400;
-
-export type TextFieldName = 'title' | 'notes';
-
-export interface OutfitFormController {
-  draft: OutfitDraft;
-  errors: DraftErrors;
-  today: CalendarDate;
-  changeDraft(changes: Partial<OutfitDraft>): void;
-  selectDate(date: CalendarDate): void;
-  openDatePicker(): void;
-  /** Receives null on blur. */
-  setFocusedField(name: TextFieldName | null): void;
-}
 
 function formatNotesCounter(notes: string): string | undefined {
   const characterCount = countCharacters(notes, sanitizeNotes);

@@ -18,7 +18,7 @@ export function PinOverlay({ occasion }: { occasion: Occasion }): ReactElement {
   const opacity = useEasedValue(0, 1, FADE_DURATION_MS);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
-    <Animated.View aria-hidden style={[styles.overlay, fadeStyle]}>
+    <Animated.View style={[styles.overlay, fadeStyle]}>
       <View style={styles.scrim} />
       <PinnedTag occasion={occasion} isAnimated />
     </Animated.View>

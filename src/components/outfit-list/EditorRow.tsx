@@ -7,11 +7,11 @@ import { Icon } from '@/components/common/Icon';
 import { OccasionSwatch } from '@/components/common/OccasionSwatch';
 import { Touchable } from '@/components/common/Touchable';
 import { AUTOSAVE_CAPTION, EditorActions } from '@/components/outfit-form/EditorActions';
-import type { OutfitEditorController } from '@/components/outfit-form/EditorActions';
 import { OutfitForm } from '@/components/outfit-form/OutfitForm';
 import { PinOverlay } from '@/components/outfit-form/PinOverlay';
 import { SPACING } from '@/constants/layout';
 import { createStylesHook } from '@/hooks/presentation/useTheme';
+import type { OutfitEditorController } from '@/models/formControllers';
 
 import { Collapsible } from './Collapsible';
 import { useRowStyles } from './rowStyles';

@@ -23,7 +23,7 @@ interface PlannedListProps {
   editingOutfitId: string | undefined;
   initialScrollIndex: number | undefined;
   onFirstVisibleIndexChange: (index: number) => void;
-  onOpen: (outfit: Outfit) => void;
+  onOpen: (id: string) => void;
   onDelete: (id: string) => void;
 }
 
@@ -32,9 +32,9 @@ export const PlannedList = memo(function PlannedList(props: PlannedListProps): R
 
   // The swipe state lives outside the recycled rows, and only one row is swiped at a time.
   const [swipedId, setSwipedId] = useState<string | null>(null);
-  const openOutfit = useLatestCallback((outfit: Outfit) => {
+  const openOutfit = useLatestCallback((id: string) => {
     setSwipedId(null);
-    props.onOpen(outfit);
+    props.onOpen(id);
   });
   const deleteOutfit = useLatestCallback((id: string) => {
     setSwipedId(null);

@@ -19,7 +19,7 @@ interface PlannedRowProps {
   today: CalendarDate;
   isSwiped: boolean;
   onSwipe: (swipedId: string | null) => void;
-  onOpen: (outfit: Outfit) => void;
+  onOpen: (id: string) => void;
   onDelete: (id: string) => void;
 }
 
@@ -44,7 +44,7 @@ export const PlannedRow = memo(function PlannedRow(props: PlannedRowProps): Reac
             aria-expanded={false}
             {...createAccessibilityAction('Delete', () => onDelete(id))}
             disabled={isSwiped}
-            onPress={() => onOpen(outfit)}
+            onPress={() => onOpen(id)}
             style={rowStyles.content}
           >
             <OccasionSwatch occasion={occasion} />

@@ -24,6 +24,7 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactElement
         placeholder="Search by title or occasion"
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
+        selectionColor={colors.selection}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

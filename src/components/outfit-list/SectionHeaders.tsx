@@ -3,13 +3,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { GUTTER, RADIUS, SPACING } from '@/constants/layout';
+import { GUTTER, RADIUS, SECTION_HEADER_HEIGHT, SPACING } from '@/constants/layout';
 import { createStylesHook } from '@/hooks/presentation/useTheme';
 import { formatDate } from '@/models/calendarDate';
 import type { CalendarDate } from '@/models/calendarDate';
 import { formatCount, formatShortDate, getRelativeDayName } from '@/models/labels';
-
-import { SECTION_HEADER_HEIGHT } from './rowStyles';
 
 interface DateHeaderProps {
   date: CalendarDate;

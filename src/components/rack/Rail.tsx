@@ -39,13 +39,13 @@ interface RailProps {
   isVisible: boolean;
   pinningOutfitIds: string[];
   /** The rail scrolls to this outfit when the value changes. */
-  revealedOutfitId: string | null;
+  scrollTargetOutfitId: string | null;
   onOpen: (outfit: Outfit) => void;
   onMarkWorn: (outfit: Outfit) => void;
 }
 
 export function Rail(props: RailProps): ReactElement {
-  const { outfits, today, width, isVisible, pinningOutfitIds, revealedOutfitId } = props;
+  const { outfits, today, width, isVisible, pinningOutfitIds, scrollTargetOutfitId } = props;
   const { colors } = useTheme();
   const isMotionReduced = useReduceMotion();
   const entries = useRailEntries(outfits);
@@ -54,17 +54,25 @@ export function Rail(props: RailProps): ReactElement {
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.x));
 
-  const scrollToRevealedOutfit = useLatestCallback(() => {
-    const hookX = hookPositions[outfits.findIndex(({ id }) => id === revealedOutfitId)];
+  function getHookX(outfitId: string | null): number | undefined {
+    return hookPositions[outfits.findIndex(({ id }) => id === outfitId)];
+  }
+
+  const scrollToTargetOutfit = useLatestCallback(() => {
+    const hookX = getHookX(scrollTargetOutfitId);
     if (hookX === undefined) return;
     const x = Math.min(Math.max(0, hookX - width / 2), contentWidth - width);
     scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });
   });
   useEffect(() => {
     // The delay lets the native scroll view take its new content width.
-    const timer = setTimeout(scrollToRevealedOutfit, FADE_DURATION_MS);
+    const timer = setTimeout(scrollToTargetOutfit, FADE_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [revealedOutfitId, scrollToRevealedOutfit]);
+  }, [scrollTargetOutfitId, scrollToTargetOutfit]);
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: 0, animated: false });
+  }, [today]);
 
   return (
     <Animated.ScrollView
@@ -83,7 +91,7 @@ export function Rail(props: RailProps): ReactElement {
             key={entry.outfit.id}
             {...entry}
             index={index}
-            hookX={hookPositions[index]}
+            hookX={getHookX(entry.outfit.id)}
             today={today}
             isPinning={pinningOutfitIds.includes(entry.outfit.id)}
             isRailVisible={isVisible}

@@ -107,10 +107,7 @@ export function RailHanger(props: RailHangerProps): ReactElement {
 
   return (
     <GestureDetector gesture={longPressGesture} touchAction="manipulation">
-      <Animated.View
-        aria-hidden={isRemoved}
-        style={[styles.hanger, hasPin && styles.raised, animatedStyle]}
-      >
+      <Animated.View aria-hidden={isRemoved} style={[styles.hanger, animatedStyle]}>
         <HangerDrawing occasion={outfit.occasion} isOnPole={!isRemoved} />
         <Pressable
           role="button"
@@ -118,6 +115,9 @@ export function RailHanger(props: RailHangerProps): ReactElement {
           {...createAccessibilityAction('Mark worn', markWorn)}
           disabled={isInert}
           onPress={() => props.onOpen(outfit)}
+          // The gesture handles the long press. This keeps its release from counting as a tap too.
+          onLongPress={() => undefined}
+          delayLongPress={LONG_PRESS_DURATION_MS}
           style={styles.target}
         >
           <TagText
@@ -141,6 +141,5 @@ const styles = StyleSheet.create({
     width: WIDTH,
     transformOrigin: 'center top',
   },
-  raised: { zIndex: 1 },
   target: { paddingTop: TAG_Y },
 });

@@ -14,7 +14,7 @@ import type { RailEntry } from './useRailEntries';
 
 /** A new hanger waits until quick-add has uncovered the rail. */
 const DROP_DELAY_MS = SHEET_DURATION_MS / 2;
-/** Neighbors wait until a removed hanger is out of their way. */
+/** The remaining hangers slide once a removed one has started to fade. */
 const SLIDE_DELAY_MS = HANGER_LIFT_DURATION_MS / 2;
 
 export const LANDING_DELAY_MS = DROP_DELAY_MS + HANGER_DROP_DURATION_MS;

@@ -45,20 +45,20 @@ export function useHangerSwing(options: HangerSwingOptions): SharedValue<number>
   const { index, isRailVisible, landingDelayMs, scrollOffset } = options;
   const isMotionReduced = useReduceMotion();
   const angle = useSharedValue(0);
-  const hasLanded = useSharedValue(landingDelayMs === 0);
+  const isOnPole = useSharedValue(landingDelayMs === 0);
 
   const startSwing = useLatestCallback(() => {
     if (isMotionReduced) return;
     angle.set(
-      hasLanded.get()
+      isOnPole.get()
         ? createSwingAnimation(APPEAR_SWING_DEGREES, index)
         : withDelay(landingDelayMs, createSwingAnimation(MAX_SWING_DEGREES, 0)),
     );
   });
   useEffect(() => {
     if (isRailVisible) startSwing();
-    hasLanded.set(true);
-  }, [isRailVisible, startSwing, hasLanded]);
+    isOnPole.set(true);
+  }, [isRailVisible, startSwing, isOnPole]);
 
   useAnimatedReaction(
     () => scrollOffset.get(),

@@ -12,21 +12,23 @@ export interface RailEntry {
 
 function reconcileEntries(entries: RailEntry[], outfits: Outfit[]): RailEntry[] {
   const previousPhases = new Map(entries.map(({ outfit, phase }) => [outfit.id, phase]));
-  const currentEntries = outfits.map((outfit): RailEntry => ({
+  const nextEntries = outfits.map((outfit): RailEntry => ({
     outfit,
     phase: previousPhases.get(outfit.id) === 'initial' ? 'initial' : 'added',
   }));
-  const removedEntries = entries
-    .filter(({ outfit }) => !outfits.some(({ id }) => id === outfit.id))
-    .map(({ outfit }): RailEntry => ({ outfit, phase: 'removed' }));
-  return [...currentEntries, ...removedEntries];
+  // A removed entry keeps its index: Android recreates the canvas of a view that is reordered.
+  entries.forEach(({ outfit }, index) => {
+    if (outfits.some(({ id }) => id === outfit.id)) return;
+    nextEntries.splice(index, 0, { outfit, phase: 'removed' });
+  });
+  return nextEntries;
 }
 
 function omitRemovedEntries(entries: RailEntry[]): RailEntry[] {
   return entries.filter(({ phase }) => phase !== 'removed');
 }
 
-/** Returns an entry for each of `outfits`, in order, then for each hanger that is lifting off. */
+/** Returns an entry for each of `outfits`, in order, and for each hanger that is lifting off. */
 export function useRailEntries(outfits: Outfit[]): RailEntry[] {
   const isMotionReduced = useReduceMotion();
   const [previousOutfits, setPreviousOutfits] = useState(outfits);
