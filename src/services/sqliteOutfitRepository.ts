@@ -46,6 +46,16 @@ export async function openSqliteRepository(database: SqlDatabase): Promise<Outfi
     return enqueue(() => getRequiredRow<Row>(database, sql, parameters));
   }
 
+  /** Returns many rows as one JSON value: parsing it is faster than converting each column. */
+  async function selectAsJson<Row>(columnNames: readonly string[], sql: string): Promise<Row[]> {
+    const properties = columnNames.map((name) => `'${name}', ${name}`).join(', ');
+    // SQLite keeps a subquery's order for json_group_array.
+    const { json } = await selectRow<{ json: string }>(
+      `SELECT json_group_array(json_object(${properties})) AS json FROM (${sql})`,
+    );
+    return JSON.parse(json) as Row[];
+  }
+
   async function runStatement(sql: string, parameters: SqlValue[]): Promise<void> {
     await enqueue(() => database.runAsync(sql, parameters));
   }
@@ -90,18 +100,19 @@ export async function openSqliteRepository(database: SqlDatabase): Promise<Outfi
 
     hasWornOutfits: async () => (await selectRows(`SELECT 1 ${FROM_WORN} LIMIT 1`)).length > 0,
 
-    getPlannedOutfits: () => selectRows(`SELECT ${COLUMNS} ${FROM_PLANNED} ${PLANNED_ORDER}`),
+    getPlannedOutfits: () =>
+      selectAsJson(OUTFIT_COLUMN_NAMES, `SELECT ${COLUMNS} ${FROM_PLANNED} ${PLANNED_ORDER}`),
 
-    getWornOutfits: () => selectRows(`SELECT ${COLUMNS} ${FROM_WORN} ${WORN_ORDER}`),
+    getWornOutfits: () =>
+      selectAsJson(OUTFIT_COLUMN_NAMES, `SELECT ${COLUMNS} ${FROM_WORN} ${WORN_ORDER}`),
 
     // With one MAX() aggregate, SQLite takes the bare columns from the row that holds the maximum.
     getWornTitleSummaries: () =>
-      selectRows(
-        `SELECT title, occasion, notes, wornDate, wornCount FROM (
-           SELECT title, occasion, notes, wornDate, COUNT(*) AS wornCount,
-             MAX(printf('%s %016d %016d', wornDate, updatedAt, rowid)) AS sortKey
-           ${FROM_WORN} GROUP BY title
-         ) ORDER BY sortKey DESC`,
+      selectAsJson(
+        ['title', 'occasion', 'notes', 'wornDate', 'wornCount'],
+        `SELECT title, occasion, notes, wornDate, COUNT(*) AS wornCount,
+           MAX(printf('%s %016d %016d', wornDate, updatedAt, rowid)) AS sortKey
+         ${FROM_WORN} GROUP BY title ORDER BY sortKey DESC`,
       ),
 
     async getUpcomingTitles(today) {
