@@ -1,6 +1,14 @@
 import { test } from '@playwright/test';
 
-import { addOutfit, dragElement, getButton, getField, longPressHanger, openTab, swipeLeft } from '../support/preview';
+import {
+  addOutfit,
+  dragElement,
+  getButton,
+  getField,
+  longPressHanger,
+  openTab,
+  swipeLeft,
+} from '../support/preview';
 import { openPhonePreview, saveScreenshot } from './screenshot';
 
 test('first launch', async ({ page }) => {

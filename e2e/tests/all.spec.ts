@@ -1,6 +1,13 @@
 import { expect, test } from '@playwright/test';
 
-import { addOutfit, getButton, getField, openPreview, openTab, swipeLeft } from '../support/preview';
+import {
+  addOutfit,
+  getButton,
+  getField,
+  openPreview,
+  openTab,
+  swipeLeft,
+} from '../support/preview';
 
 async function openAll(page, query = 'seed=sample') {
   await openPreview(page, query);

@@ -1,6 +1,13 @@
 import { expect, test } from '@playwright/test';
 
-import { addOutfit, getButton, getField, longPressHanger, openPreview, openTab } from '../support/preview';
+import {
+  addOutfit,
+  getButton,
+  getField,
+  longPressHanger,
+  openPreview,
+  openTab,
+} from '../support/preview';
 
 test("no request leaves the preview's origin", async ({ page, context, baseURL }) => {
   const hosts = new Set();

@@ -1,6 +1,14 @@
 import { expect, test } from '@playwright/test';
 
-import { addOutfit, dragElement, getButton, getField, longPressHanger, openPreview, openTab } from '../support/preview';
+import {
+  addOutfit,
+  dragElement,
+  getButton,
+  getField,
+  longPressHanger,
+  openPreview,
+  openTab,
+} from '../support/preview';
 
 test('an outfit is planned, pinned by a long press, and intact after a reload', async ({
   page,

@@ -20,10 +20,10 @@ export const TEXT_STYLES = {
   caption: { fontFamily: regular, fontSize: 12, lineHeight: 16 },
   captionStrong: { fontFamily: semiBold, fontSize: 12, lineHeight: 16 },
   dayNumber: { fontFamily: bold, fontSize: 18, lineHeight: 24 },
-  patchCount: { fontFamily: bold, fontSize: 36, lineHeight: 40, letterSpacing: -0.5 },
+  patchCount: { fontFamily: bold, fontSize: 36, letterSpacing: -0.5 },
   tagOccasion: { fontFamily: bold, fontSize: 11, lineHeight: 14, letterSpacing: 1.3 },
-  tagTitle: { fontFamily: bold, fontSize: 13, lineHeight: 15 },
-  tagDate: { fontFamily: semiBold, fontSize: 13, lineHeight: 17 },
+  tagTitle: { fontFamily: bold, fontSize: 13 },
+  tagDate: { fontFamily: semiBold, fontSize: 13 },
 } as const;
 
 export type TextVariant = keyof typeof TEXT_STYLES;

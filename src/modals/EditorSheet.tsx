@@ -25,7 +25,9 @@ export function EditorSheet(props: SheetState & { outfit: Outfit }): ReactElemen
   return (
     <Sheet
       isClosing={isClosing}
-      overlay={isPinning ? <PinOverlay occasion={form.draft.occasion} /> : null}
+      overlay={
+        isPinning ? <PinOverlay tagPosition="center" occasion={form.draft.occasion} /> : null
+      }
       onRequestClose={requestClose}
       scrollAnchor={form.scrollAnchor}
       header={

@@ -2,7 +2,32 @@ import { screen, within } from '@testing-library/react-native';
 
 import { openSqliteRepository } from '@/services/sqliteOutfitRepository';
 
-import { addOutfit, advanceTime, buildOutfit, buildWornOutfit, getButton, getOutfitButton, getOutfitLabels, getOutfitTitles, getWeekCounts, longPressHanger, openTab, openTestDatabase, pickDate, pressButton, pressButtonAndWait, pressOutfit, queryPinAnimations, readTables, renderApp, swipeRowLeft, TODAY, TOMORROW, typeText, waitForPinAnimation } from '../support';
+import {
+  addOutfit,
+  advanceTime,
+  buildOutfit,
+  buildWornOutfit,
+  getButton,
+  getOutfitButton,
+  getOutfitLabels,
+  getOutfitTitles,
+  getWeekCounts,
+  longPressHanger,
+  openTab,
+  openTestDatabase,
+  pickDate,
+  pressButton,
+  pressButtonAndWait,
+  pressOutfit,
+  queryPinAnimations,
+  readTables,
+  renderApp,
+  swipeRowLeft,
+  TODAY,
+  TOMORROW,
+  typeText,
+  waitForPinAnimation,
+} from '../support';
 
 describe('check 1: a fresh install', () => {
   test('shows zero counts and an empty rail', async () => {

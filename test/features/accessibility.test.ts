@@ -1,7 +1,28 @@
 import { screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, Text, TextInput } from 'react-native';
 
-import { buildOutfit, buildWornOutfit, deleteRow, dispatchEvent, getButton, getField, getOutfitButton, getOutfitButtons, getOutfitTitles, openTab, performAccessibilityAction, pressButton, pressButtonAndWait, pressOutfit, queryButton, renderApp, testOn, typeText, waitForPinAnimation, waitForTransition } from '../support';
+import {
+  buildOutfit,
+  buildWornOutfit,
+  deleteRow,
+  dispatchEvent,
+  getButton,
+  getField,
+  getOutfitButton,
+  getOutfitButtons,
+  getOutfitTitles,
+  openTab,
+  performAccessibilityAction,
+  pressButton,
+  pressButtonAndWait,
+  pressOutfit,
+  queryButton,
+  renderApp,
+  testOn,
+  typeText,
+  waitForPinAnimation,
+  waitForTransition,
+} from '../support';
 
 const OUTFITS = [buildOutfit(), buildWornOutfit({ title: 'Jeans', wornDate: '2027-01-04' })];
 

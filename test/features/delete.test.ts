@@ -2,7 +2,21 @@ import { screen } from '@testing-library/react-native';
 
 import { SHEET_DURATION_MS } from '@/constants/durations';
 
-import { addOutfit, advanceTime, buildOutfit, deleteRow, getOutfitTitles, getTitles, getWeekCounts, openTab, pressButton, queryButton, renderApp, suspendUntil, TODAY } from '../support';
+import {
+  addOutfit,
+  advanceTime,
+  buildOutfit,
+  deleteRow,
+  getOutfitTitles,
+  getTitles,
+  getWeekCounts,
+  openTab,
+  pressButton,
+  queryButton,
+  renderApp,
+  suspendUntil,
+  TODAY,
+} from '../support';
 
 const OUTFITS = [buildOutfit(), buildOutfit({ title: 'Jeans' })];
 

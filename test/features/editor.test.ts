@@ -1,6 +1,26 @@
 import { screen } from '@testing-library/react-native';
 
-import { blurField, buildOutfit, doublePressButton, getButton, getField, getOutfitLabels, getOutfitTitles, hideKeyboard, openTab, pressButton, pressButtonAndWait, pressOutfit, queryField, renderApp, SAVE_ERROR, setAppState, TOMORROW, typeText, waitForPinAnimation } from '../support';
+import {
+  blurField,
+  buildOutfit,
+  doublePressButton,
+  getButton,
+  getField,
+  getOutfitLabels,
+  getOutfitTitles,
+  hideKeyboard,
+  openTab,
+  pressButton,
+  pressButtonAndWait,
+  pressOutfit,
+  queryField,
+  renderApp,
+  SAVE_ERROR,
+  setAppState,
+  TOMORROW,
+  typeText,
+  waitForPinAnimation,
+} from '../support';
 
 const EDITORS = [
   { tab: 'Rack', closeEditor: () => pressButtonAndWait('Close') },

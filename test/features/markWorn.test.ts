@@ -1,6 +1,27 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, buildOutfit, dispatchEvent, getButton, getOutfitButton, getOutfitLabels, getOutfitTitles, getWeekCounts, longPressHanger, openTab, pressButton, pressButtonAndWait, pressOutfit, queryButton, queryPinAnimations, renderApp, setSystemReduceMotion, TODAY, TOMORROW, waitForPinAnimation } from '../support';
+import {
+  advanceTime,
+  buildOutfit,
+  dispatchEvent,
+  getButton,
+  getOutfitButton,
+  getOutfitLabels,
+  getOutfitTitles,
+  getWeekCounts,
+  longPressHanger,
+  openTab,
+  pressButton,
+  pressButtonAndWait,
+  pressOutfit,
+  queryButton,
+  queryPinAnimations,
+  renderApp,
+  setSystemReduceMotion,
+  TODAY,
+  TOMORROW,
+  waitForPinAnimation,
+} from '../support';
 
 async function renderAndMarkWorn(options = {}) {
   const app = await renderApp({ outfits: [buildOutfit()], ...options });

@@ -1,7 +1,27 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { screen } from '@testing-library/react-native';
 
-import { addOutfit, advanceTime, buildOutfit, doublePressButton, dragSheetDown, getButton, getField, getOutfitTitles, pressAndroidBack, pressButton, pressButtonAndWait, pressScrim, queryButton, queryField, renderApp, testOn, TODAY, typeText, waitForTransition } from '../support';
+import {
+  addOutfit,
+  advanceTime,
+  buildOutfit,
+  doublePressButton,
+  dragSheetDown,
+  getButton,
+  getField,
+  getOutfitTitles,
+  pressAndroidBack,
+  pressButton,
+  pressButtonAndWait,
+  pressScrim,
+  queryButton,
+  queryField,
+  renderApp,
+  testOn,
+  TODAY,
+  typeText,
+  waitForTransition,
+} from '../support';
 
 async function openQuickAdd(options = {}) {
   const app = await renderApp(options);

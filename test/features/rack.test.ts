@@ -1,6 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, buildOutfit, buildWornOutfit, getButton, getOutfitLabels, getOutfitTitles, getWeekCounts, openTab, queryButton, renderApp, setAppState, setDeviceTimeZone, suspendUntil } from '../support';
+import {
+  advanceTime,
+  buildOutfit,
+  buildWornOutfit,
+  getButton,
+  getOutfitLabels,
+  getOutfitTitles,
+  getWeekCounts,
+  openTab,
+  queryButton,
+  renderApp,
+  setAppState,
+  setDeviceTimeZone,
+  suspendUntil,
+} from '../support';
 
 test('a hanger shows 18 characters of a long title and announces all of it', async () => {
   await renderApp({ outfits: [buildOutfit({ title: 'Breton top and jeans' })] });

@@ -1,6 +1,24 @@
 import { screen } from '@testing-library/react-native';
 
-import { addOutfit, buildOutfit, buildWornOutfit, deleteAllData, dispatchEvent, getButton, getField, getOutfitTitles, getWeekCounts, InMemoryRepository, openTab, pressButton, pressButtonAndWait, pressOutfit, queryButton, renderApp, typeText } from '../support';
+import {
+  addOutfit,
+  buildOutfit,
+  buildWornOutfit,
+  deleteAllData,
+  dispatchEvent,
+  getButton,
+  getField,
+  getOutfitTitles,
+  getWeekCounts,
+  InMemoryRepository,
+  openTab,
+  pressButton,
+  pressButtonAndWait,
+  pressOutfit,
+  queryButton,
+  renderApp,
+  typeText,
+} from '../support';
 
 function getReduceMotionSwitch() {
   return screen.getByRole('switch', { name: 'Reduce motion' });

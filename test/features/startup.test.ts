@@ -2,7 +2,20 @@ import { screen } from '@testing-library/react-native';
 
 import { openSqliteRepository } from '@/services/sqliteOutfitRepository';
 
-import { addOutfit, buildOutfit, buildWornOutfit, getButton, getOutfitTitles, InMemoryRepository, openTab, openTestDatabase, pressButton, readFixture, renderApp, setAppState } from '../support';
+import {
+  addOutfit,
+  buildOutfit,
+  buildWornOutfit,
+  getButton,
+  getOutfitTitles,
+  InMemoryRepository,
+  openTab,
+  openTestDatabase,
+  pressButton,
+  readFixture,
+  renderApp,
+  setAppState,
+} from '../support';
 
 describe('while storage loads', () => {
   test('Rack shows no empty rail', async () => {

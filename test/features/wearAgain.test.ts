@@ -1,6 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildOutfit, buildWornOutfit, getButton, getField, InMemoryRepository, pressButton, renderApp, typeText } from '../support';
+import {
+  buildOutfit,
+  buildWornOutfit,
+  getButton,
+  getField,
+  InMemoryRepository,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../support';
 
 const WORN_OUTFITS = [
   buildWornOutfit({ title: 'navy suit', occasion: 'Casual', wornDate: '2026-12-01' }),

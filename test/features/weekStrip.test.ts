@@ -1,6 +1,18 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { buildOutfit, buildWornOutfit, getButton, getOutfitTitles, InMemoryRepository, openTab, pressButton, pressButtonAndWait, renderApp, TOMORROW, typeText } from '../support';
+import {
+  buildOutfit,
+  buildWornOutfit,
+  getButton,
+  getOutfitTitles,
+  InMemoryRepository,
+  openTab,
+  pressButton,
+  pressButtonAndWait,
+  renderApp,
+  TOMORROW,
+  typeText,
+} from '../support';
 
 function getDayLabels() {
   return screen.getAllByLabelText(/day \d+ January\./).map(({ props }) => props.accessibilityLabel);

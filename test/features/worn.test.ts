@@ -1,6 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, buildWornOutfit, getButton, getOutfitTitles, openTab, pressButton, pressButtonAndWait, pressOutfit, queryButton, queryField, renderApp, typeText } from '../support';
+import {
+  advanceTime,
+  buildWornOutfit,
+  getButton,
+  getOutfitTitles,
+  openTab,
+  pressButton,
+  pressButtonAndWait,
+  pressOutfit,
+  queryButton,
+  queryField,
+  renderApp,
+  typeText,
+} from '../support';
 
 const WORN_OUTFITS = [
   buildWornOutfit({

@@ -2,7 +2,32 @@ import { screen } from '@testing-library/react-native';
 
 import { openSqliteRepository } from '@/services/sqliteOutfitRepository';
 
-import { addOutfit, advanceTime, blurField, buildOutfit, buildWornOutfit, deleteAllData, deleteRow, getButton, getField, getOutfitButton, getOutfitTitles, getTitles, getWeekCounts, longPressHanger, openTab, openTestDatabase, pressButton, pressButtonAndWait, pressOutfit, queryButton, readTables, renderApp, SAVE_ERROR, typeText } from '../support';
+import {
+  addOutfit,
+  advanceTime,
+  blurField,
+  buildOutfit,
+  buildWornOutfit,
+  deleteAllData,
+  deleteRow,
+  getButton,
+  getField,
+  getOutfitButton,
+  getOutfitTitles,
+  getTitles,
+  getWeekCounts,
+  longPressHanger,
+  openTab,
+  openTestDatabase,
+  pressButton,
+  pressButtonAndWait,
+  pressOutfit,
+  queryButton,
+  readTables,
+  renderApp,
+  SAVE_ERROR,
+  typeText,
+} from '../support';
 
 /** Starts the app on real SQLite, with one planned and one worn outfit. */
 async function renderSqliteApp() {

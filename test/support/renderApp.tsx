@@ -6,6 +6,7 @@ import { App } from '@/App';
 import { NativeDatePicker } from '@/components/date-picker/NativeDatePicker';
 import { systemClock } from '@/services/clock';
 
+import { openTab } from './actions';
 import { TODAY } from './builders';
 import { advanceTime, resetDevice } from './device';
 import { InMemoryRepository } from './InMemoryRepository';
@@ -47,4 +48,10 @@ export async function renderApp({
 
   await startApp();
   return { repository, playHaptic: services.playHaptic, focusView, restartApp };
+}
+
+export async function renderAllTab(outfits) {
+  const app = await renderApp({ outfits });
+  await openTab('All');
+  return app;
 }

@@ -4,21 +4,24 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { PinnedTag } from '@/components/common/PinnedTag';
 import { FADE_DURATION_MS } from '@/constants/durations';
-import { RADIUS } from '@/constants/layout';
+import { CONTROL_HEIGHT, RADIUS } from '@/constants/layout';
 import { useEasedValue } from '@/hooks/presentation/useEasedValue';
 import { createStylesHook } from '@/hooks/presentation/useTheme';
 import type { Occasion } from '@/models/outfit';
 
-/** Near the Mark worn button, which is the part of a tall editor that is certain to be in view. */
-const TAG_BOTTOM = 150;
+interface PinOverlayProps {
+  occasion: Occasion;
+  /** An editor that can scroll partly out of view shows the tag at the bottom, by Mark worn. */
+  tagPosition: 'center' | 'bottom';
+}
 
 /** Covers an editor, blocking its touches, and plays the pin on the outfit's tag. */
-export function PinOverlay({ occasion }: { occasion: Occasion }): ReactElement {
+export function PinOverlay({ occasion, tagPosition }: PinOverlayProps): ReactElement {
   const styles = useStyles();
   const opacity = useEasedValue(0, 1, FADE_DURATION_MS);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
-    <Animated.View style={[styles.overlay, fadeStyle]}>
+    <Animated.View style={[styles.overlay, styles[tagPosition], fadeStyle]}>
       <View style={styles.scrim} />
       <PinnedTag occasion={occasion} isAnimated />
     </Animated.View>
@@ -29,9 +32,9 @@ const useStyles = createStylesHook((colors) => ({
   overlay: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
-    justifyContent: 'flex-end',
-    paddingBottom: TAG_BOTTOM,
   },
+  center: { justifyContent: 'center' },
+  bottom: { justifyContent: 'flex-end', paddingBottom: CONTROL_HEIGHT },
   scrim: {
     ...StyleSheet.absoluteFill,
     opacity: 0.9,

@@ -53,7 +53,7 @@ export function EditorRow(): ReactElement | null {
             <EditorActions editor={editor} />
           </View>
         </Collapsible>
-        {isPinning ? <PinOverlay occasion={form.draft.occasion} /> : null}
+        {isPinning ? <PinOverlay tagPosition="bottom" occasion={form.draft.occasion} /> : null}
       </View>
     </View>
   );

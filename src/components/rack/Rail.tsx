@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
@@ -45,9 +45,12 @@ interface RailProps {
 }
 
 export function Rail(props: RailProps): ReactElement {
-  const { outfits, today, width, isVisible, pinningOutfitIds, scrollTargetOutfitId } = props;
+  const { today, width, isVisible, pinningOutfitIds, scrollTargetOutfitId } = props;
   const { colors } = useTheme();
   const isMotionReduced = useReduceMotion();
+  // A hidden rail keeps its hangers, so a write on another tab draws no canvas.
+  const [outfits, setOutfits] = useState(props.outfits);
+  if (isVisible && outfits !== props.outfits) setOutfits(props.outfits);
   const entries = useRailEntries(outfits);
   const { contentWidth, hookPositions } = computeRailLayout(width, outfits.length);
   const scrollViewRef = useRef<Animated.ScrollView>(null);

@@ -58,7 +58,7 @@ export function TagText({ outfit, dateLabel, isToday, hasPin }: TagTextProps): R
 const styles = StyleSheet.create({
   tag: { alignSelf: 'center', width: TAG_LABEL_BOUNDS.width, height: HANGER_TAG.height },
   occasionArea: { height: TAG_LABEL_BOUNDS.y, justifyContent: 'flex-end', paddingBottom: 7 },
-  titleArea: { height: TAG_LABEL_BOUNDS.height, justifyContent: 'center', paddingHorizontal: 6 },
+  titleArea: { height: TAG_LABEL_BOUNDS.height, justifyContent: 'center', padding: 6 },
   dateArea: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingBottom: SPACING.xs },
   fabricText: { color: TAG.text, textAlign: 'center' },
   title: { color: TAG.labelText, textAlign: 'center' },
