@@ -3,6 +3,7 @@ import { Image, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button, ButtonRow } from '@/components/common/Button';
+import { DeleteButton } from '@/components/common/DeleteButton';
 import { Field } from '@/components/common/Field';
 import { PinnedTag } from '@/components/common/PinnedTag';
 import { Sheet } from '@/components/common/Sheet';
@@ -44,13 +45,7 @@ export function WornDetailSheet(props: SheetState & { outfit: WornOutfit }): Rea
       header={<SheetHeader title="From your diary" isSubtle onClose={onClose} />}
       footer={
         <ButtonRow>
-          <Button
-            label="Delete"
-            preset="destructive"
-            icon="trash-outline"
-            flexGrow={1}
-            onPress={() => writeAndClose(() => deleteOutfit(id))}
-          />
+          <DeleteButton onPress={() => writeAndClose(() => deleteOutfit(id))} />
           <Button
             label="Unmark worn"
             preset="neutral"

@@ -9,7 +9,7 @@ export interface DateRange {
   endDate: CalendarDate;
 }
 
-export interface DateParts {
+interface DateParts {
   year: number;
   /** 1 to 12. */
   month: number;

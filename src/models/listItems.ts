@@ -2,7 +2,7 @@ import { getYearMonth } from './calendarDate';
 import type { CalendarDate } from './calendarDate';
 import type { Outfit, WornOutfit } from './outfit';
 
-export interface SectionHeader {
+interface SectionHeader {
   /** The section key: a date in All, a `YYYY-MM` month in Worn. Never equal to an outfit ID. */
   id: string;
   /** The date of the section's first outfit. */

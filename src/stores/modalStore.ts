@@ -5,7 +5,7 @@ import { SHEET_DURATION_MS } from '@/constants/durations';
 import type { CalendarDate } from '@/models/calendarDate';
 import type { Outfit, WornOutfit } from '@/models/outfit';
 
-export type SheetRequest =
+type SheetRequest =
   | { type: 'quickAdd'; plannedDate: CalendarDate }
   | { type: 'editor'; outfit: Outfit }
   | { type: 'wornDetail'; outfit: WornOutfit }
@@ -19,7 +19,7 @@ export interface Confirmation {
   isDestructive: boolean;
 }
 
-export type DialogRequest =
+type DialogRequest =
   | { type: 'confirmation'; confirmation: Confirmation; resolve(isConfirmed: boolean): void }
   | { type: 'date'; initialDate: CalendarDate; resolve(date: CalendarDate | null): void }
   | { type: 'deleteAllData' };

@@ -14,12 +14,12 @@ import type { OutfitRepository } from '@/services/OutfitRepository';
 
 export type TabName = 'Rack' | 'All' | 'Worn';
 
-export type QueryResult<T> =
+type QueryResult<T> =
   | { status: 'loading'; data?: undefined }
   | { status: 'error'; data?: undefined }
   | { status: 'success'; data: T };
 
-export interface RackData extends WeekCounts {
+interface RackData extends WeekCounts {
   week: DateRange;
   weekDays: WeekDay[];
   upcomingOutfits: Outfit[];

@@ -5,7 +5,7 @@ import { SCREEN_READER_SNACKBAR_TIMEOUT_MS, SNACKBAR_TIMEOUT_MS } from '@/consta
 import type { Services } from '@/services/Services';
 
 /** Each channel shows one snackbar and channels stack, so a message never displaces an Undo. */
-export type SnackbarChannel = 'message' | 'wornStatus' | 'deletion';
+type SnackbarChannel = 'message' | 'wornStatus' | 'deletion';
 
 interface SnackbarContent {
   text: string;

@@ -9,6 +9,7 @@ import { systemClock } from '@/services/clock';
 import { openSqliteRepository } from '@/services/sqliteOutfitRepository';
 import { initializeStores } from '@/stores/initializeStores';
 
+import { STAND_IN_SERVICES } from '../../dev/standInServices';
 import { openTestDatabase, readTables } from '../support/database';
 import { setDeviceTimeZone } from '../support/timeZone';
 
@@ -27,10 +28,8 @@ async function startApp(database) {
   jest.useFakeTimers({ now: Date.now(), doNotFake: ['nextTick', 'queueMicrotask'] });
   const stores = await initializeStores({
     openRepository: () => openSqliteRepository(database),
-    clock: systemClock,
     createId: randomUUID,
-    playHaptic: async () => undefined,
-    isScreenReaderEnabled: async () => false,
+    ...STAND_IN_SERVICES,
   });
   stores.motionStore.getState().setSystemReduceMotion(true);
   stores.modalStore.subscribe(({ dialog }) => dialog?.resolve(true));

@@ -6,7 +6,7 @@ import { App } from '@/App';
 import { NativeDatePicker } from '@/components/date-picker/NativeDatePicker';
 import { systemClock } from '@/services/clock';
 
-import { openTab } from './actions';
+import { openTab, pressButtonAndWait } from './actions';
 import { TODAY } from './builders';
 import { advanceTime, resetDevice } from './device';
 import { InMemoryRepository } from './InMemoryRepository';
@@ -53,5 +53,11 @@ export async function renderApp({
 export async function renderAllTab(outfits) {
   const app = await renderApp({ outfits });
   await openTab('All');
+  return app;
+}
+
+export async function renderQuickAdd(options = {}) {
+  const app = await renderApp(options);
+  await pressButtonAndWait('Add outfit');
   return app;
 }

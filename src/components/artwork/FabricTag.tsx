@@ -11,7 +11,7 @@ import { buildCirclePath, repeatSegment } from './paths';
 import { RunningStitch } from './RunningStitch';
 import { Stroke } from './Stroke';
 
-export interface TagShape {
+interface TagShape {
   width: number;
   /** Without the pinked teeth. */
   height: number;

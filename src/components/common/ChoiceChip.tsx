@@ -10,12 +10,20 @@ import { useTheme } from '@/hooks/presentation/useTheme';
 
 import type { IconName } from './Icon';
 
+const CHIP_PRESETS = {
+  outlined: { fill: 'surface', border: 'chipOutline', text: 'text', icon: 'textSecondary' },
+  muted: { fill: 'surfaceMuted', border: 'surfaceMuted', text: 'text', icon: 'textSecondary' },
+  tinted: { fill: 'tint', border: 'tint', text: 'onTint', icon: 'onTint' },
+  selected: { fill: 'tint', border: 'primary', text: 'onTint', icon: 'onTint' },
+} satisfies Record<string, Record<'fill' | 'border' | 'text' | 'icon', ColorName>>;
+
 interface ChoiceChipProps {
   label: string;
   /** Defaults to `label`. */
   accessibilityLabel?: string;
   icon?: IconName;
-  iconColor?: ColorName;
+  /** The colors while not selected. Defaults to `outlined`. */
+  preset?: Exclude<keyof typeof CHIP_PRESETS, 'selected'>;
   isSelected?: boolean;
   maxScale?: keyof typeof MAX_FONT_SCALE;
   style?: StyleProp<ViewStyle>;
@@ -26,14 +34,13 @@ interface ChoiceChipProps {
 export function ChoiceChip(props: ChoiceChipProps): ReactElement {
   const { label, accessibilityLabel = label, icon, isSelected = false, onPress } = props;
   const { colors } = useTheme();
+  const colorNames = CHIP_PRESETS[isSelected ? 'selected' : (props.preset ?? 'outlined')];
   return (
     <Chip
       mode="outlined"
       icon={icon}
       // Paper colors a chip's icon with its theme's primary color.
-      theme={{
-        colors: { primary: colors[props.iconColor ?? (isSelected ? 'onTint' : 'textSecondary')] },
-      }}
+      theme={{ colors: { primary: colors[colorNames.icon] } }}
       selected={isSelected}
       showSelectedCheck={false}
       accessibilityLabel={accessibilityLabel}
@@ -41,16 +48,14 @@ export function ChoiceChip(props: ChoiceChipProps): ReactElement {
       onPress={onPress}
       style={[
         styles.chip,
-        isSelected
-          ? { backgroundColor: colors.tint, borderColor: colors.primary }
-          : { backgroundColor: colors.surface, borderColor: colors.chipOutline },
+        { backgroundColor: colors[colorNames.fill], borderColor: colors[colorNames.border] },
         props.style,
       ]}
       textStyle={[
         isSelected ? TEXT_STYLES.labelStrong : TEXT_STYLES.label,
         styles.text,
         icon && styles.textAfterIcon,
-        { color: isSelected ? colors.onTint : colors.text },
+        { color: colors[colorNames.text] },
         props.textStyle,
       ]}
     >

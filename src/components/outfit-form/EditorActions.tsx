@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, ButtonRow } from '@/components/common/Button';
+import { DeleteButton } from '@/components/common/DeleteButton';
 import { SPACING } from '@/constants/layout';
 import type { OutfitEditorController } from '@/models/formControllers';
 import { formatShortDate } from '@/models/labels';
@@ -13,13 +14,7 @@ export function EditorActions({ editor }: { editor: OutfitEditorController }): R
   return (
     <View style={styles.actions}>
       <ButtonRow>
-        <Button
-          label="Delete"
-          preset="destructive"
-          icon="trash-outline"
-          flexGrow={1}
-          onPress={editor.deleteOutfit}
-        />
+        <DeleteButton onPress={editor.deleteOutfit} />
         <Button
           label="Mark worn"
           preset="wine"

@@ -7,7 +7,6 @@ import { Icon } from '@/components/common/Icon';
 import { GUTTER, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { MAX_FONT_SCALE, TEXT_STYLES } from '@/constants/typography';
 import { useAnnouncement } from '@/hooks/presentation/useAnnouncement';
-import { useTheme } from '@/hooks/presentation/useTheme';
 import type { CalendarDate } from '@/models/calendarDate';
 import { formatCount, formatShortDate } from '@/models/labels';
 import type { OutfitSuggestion } from '@/models/suggestions';
@@ -26,7 +25,6 @@ interface SuggestionRowProps {
 /** "Wear again". Its height does not depend on its content, so the sheet never jumps. */
 export function SuggestionRow(props: SuggestionRowProps): ReactElement {
   const { suggestions, appliedSuggestion, isTitleEmpty, today, onSelect } = props;
-  const { colors } = useTheme();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.default);
   const minHeight =
     MIN_TOUCH_SIZE + CHIP_BORDERS_HEIGHT + TEXT_STYLES.label.lineHeight * (fontScale - 1);
@@ -62,10 +60,8 @@ export function SuggestionRow(props: SuggestionRowProps): ReactElement {
           label={suggestion.title}
           accessibilityLabel={`Wear again: ${suggestion.title}`}
           onPress={() => onSelect(suggestion)}
-          style={[
-            styles.chip,
-            { backgroundColor: colors.surfaceMuted, borderColor: colors.surfaceMuted },
-          ]}
+          preset="muted"
+          style={styles.chip}
         />
       ))}
       {suggestions?.length === 0 ? (

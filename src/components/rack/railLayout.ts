@@ -4,7 +4,7 @@ const MAX_SLOT_WIDTH = 128;
 /** The width left for the first hanger that does not fit, which shows that the rail scrolls. */
 const PREVIEW_WIDTH = 28;
 
-export interface RailLayout {
+interface RailLayout {
   contentWidth: number;
   /** The x coordinate of each hanger's hook. */
   hookPositions: number[];
